@@ -1,0 +1,76 @@
+import type { Breaker, Panel, PanelsById } from './panelSchema';
+import { type Circuit, getBreakerPath, patchBreaker } from './records';
+
+/** Why a breaker cannot feed a panel. */
+export type LinkConflict = 'cycle' | 'secondFeeder';
+
+export interface InvalidFeeder extends Circuit {
+  conflict: LinkConflict;
+}
+
+export function findSubpanel(breaker: Breaker, panelsById: PanelsById): Panel | undefined {
+  return breaker.subpanelId === null ? undefined : panelsById[breaker.subpanelId];
+}
+
+function listFeeders(panels: readonly Panel[]): (Circuit & { subpanelId: string })[] {
+  return panels.flatMap((panel) =>
+    panel.breakers.flatMap((breaker) =>
+      breaker.subpanelId === null ? [] : { panel, breaker, subpanelId: breaker.subpanelId },
+    ),
+  );
+}
+
+/** Returns the circuit that feeds `panelId`. A panel has at most one. */
+export function findFeeder(panelId: string, panelsById: PanelsById): Circuit | undefined {
+  for (const panel of Object.values(panelsById)) {
+    const breaker = panel.breakers.find(({ subpanelId }) => subpanelId === panelId);
+    if (breaker) return { panel, breaker };
+  }
+  return undefined;
+}
+
+/** Returns `panel`, then its readable subpanels at every depth. */
+export function listPanelTree(panel: Panel, panelsById: PanelsById): Panel[] {
+  const subpanels = panel.breakers.flatMap((breaker) => findSubpanel(breaker, panelsById) ?? []);
+  return [panel, ...subpanels.flatMap((subpanel) => listPanelTree(subpanel, panelsById))];
+}
+
+function compareBySlot(first: Breaker, second: Breaker): number {
+  return first.slot - second.slot || (first.slotPosition === 'A' ? -1 : 1);
+}
+
+/** Returns the circuits of `panel` and of its subpanels, each panel's in slot order. */
+export function listTreeCircuits(panel: Panel, panelsById: PanelsById): Circuit[] {
+  return listPanelTree(panel, panelsById).flatMap((treePanel) =>
+    [...treePanel.breakers].sort(compareBySlot).map((breaker) => ({ panel: treePanel, breaker })),
+  );
+}
+
+function checkLink(parentIds: Map<string, string>, panelId: string, subpanelId: string): LinkConflict | null {
+  for (let id: string | undefined = panelId; id !== undefined; id = parentIds.get(id)) {
+    if (id === subpanelId) return 'cycle';
+  }
+  return parentIds.has(subpanelId) ? 'secondFeeder' : null;
+}
+
+/** Returns why a new feeder in `panelId` cannot feed `subpanelId`, or null if it can. */
+export function findLinkConflict(panelsById: PanelsById, panelId: string, subpanelId: string): LinkConflict | null {
+  const feeders = listFeeders(Object.values(panelsById));
+  return checkLink(new Map(feeders.map((feeder) => [feeder.subpanelId, feeder.panel.id])), panelId, subpanelId);
+}
+
+/** Returns each feeder whose link conflicts with a link earlier in `panels`. */
+export function findInvalidFeeders(panels: readonly Panel[]): InvalidFeeder[] {
+  const parentIds = new Map<string, string>();
+  const invalidFeeders: InvalidFeeder[] = [];
+  for (const { panel, breaker, subpanelId } of listFeeders(panels)) {
+    const conflict = checkLink(parentIds, panel.id, subpanelId);
+    if (conflict) invalidFeeders.push({ panel, breaker, conflict });
+    else parentIds.set(subpanelId, panel.id);
+  }
+  return invalidFeeders;
+}
+
+export function disconnectFeeder(panelsById: PanelsById, feeder: Circuit): PanelsById {
+  return patchBreaker(panelsById, getBreakerPath(feeder), { subpanelId: null });
+}
