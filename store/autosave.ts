@@ -1,0 +1,56 @@
+import { serializePanel } from '@/services/panel/panelFile';
+import type { PanelStore } from '@/services/storage/panelStore';
+import type { StateStore } from './appState';
+import type { NoticeActions } from './noticeActions';
+
+const SAVE_DELAY_MS = 500;
+const SAVE_FAILURE_MESSAGE = "Couldn't save — storage full?";
+
+export interface AutosaveActions {
+  /** Saves every unsaved change before it returns. */
+  flushChanges(): void;
+}
+
+/** Mirrors each change of `stateStore` to `panelStore`. A panel that fails to save is retried with the next save. */
+export function startAutosave(stateStore: StateStore, panelStore: PanelStore, notices: NoticeActions): AutosaveActions {
+  const unsavedPanelIds = new Set<string>();
+  let saveTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function savePanel(panelId: string): boolean {
+    const panel = stateStore.getState().panelsById[panelId];
+    try {
+      if (panel) panelStore.write(panelId, serializePanel(panel));
+      else panelStore.remove(panelId);
+      return true;
+    } catch {
+      return false;
+    }
+  }
+
+  function flushChanges(): void {
+    clearTimeout(saveTimer);
+    saveTimer = undefined;
+    for (const panelId of unsavedPanelIds) {
+      if (savePanel(panelId)) unsavedPanelIds.delete(panelId);
+    }
+    if (unsavedPanelIds.size > 0) {
+      notices.showNotice(SAVE_FAILURE_MESSAGE, {
+        channel: 'storage',
+        action: { label: 'Retry', onPress: flushChanges },
+      });
+    } else if (stateStore.getState().notices.some((notice) => notice.message === SAVE_FAILURE_MESSAGE)) {
+      notices.dismissNotice('storage');
+    }
+  }
+
+  stateStore.subscribe(({ panelsById }, { panelsById: previousPanels }) => {
+    if (panelsById === previousPanels) return;
+    for (const panelId of Object.keys({ ...previousPanels, ...panelsById })) {
+      if (panelsById[panelId] !== previousPanels[panelId]) unsavedPanelIds.add(panelId);
+    }
+    // The timer runs from the first unsaved change: restarting it would postpone the save while the user keeps toggling.
+    saveTimer ??= setTimeout(flushChanges, SAVE_DELAY_MS);
+  });
+
+  return { flushChanges };
+}
