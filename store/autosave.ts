@@ -15,6 +15,7 @@ export interface AutosaveActions {
 export function startAutosave(stateStore: StateStore, panelStore: PanelStore, notices: NoticeActions): AutosaveActions {
   const unsavedPanelIds = new Set<string>();
   let saveTimer: ReturnType<typeof setTimeout> | undefined;
+  let failureNoticeId: number | undefined;
 
   function savePanel(panelId: string): boolean {
     const panel = stateStore.getState().panelsById[panelId];
@@ -34,12 +35,13 @@ export function startAutosave(stateStore: StateStore, panelStore: PanelStore, no
       if (savePanel(panelId)) unsavedPanelIds.delete(panelId);
     }
     if (unsavedPanelIds.size > 0) {
-      notices.showNotice(SAVE_FAILURE_MESSAGE, {
+      failureNoticeId = notices.showNotice(SAVE_FAILURE_MESSAGE, {
         channel: 'storage',
         action: { label: 'Retry', onPress: flushChanges },
       });
-    } else if (stateStore.getState().notices.some((notice) => notice.message === SAVE_FAILURE_MESSAGE)) {
-      notices.dismissNotice('storage');
+    } else if (failureNoticeId !== undefined) {
+      notices.dismissNotice(failureNoticeId);
+      failureNoticeId = undefined;
     }
   }
 

@@ -50,13 +50,13 @@ export function createEditContext(stateStore: StateStore, notices: NoticeActions
     getPanelsById,
     applyEdit,
     applyUndoableEdit({ message, edit, inverseEdit }) {
+      if (!applyEdit(edit)) return false;
+      const noticeId = notices.showNotice(message, { action: { label: 'Undo', onPress: undoEdit } });
       function undoEdit(): void {
-        notices.dismissNotice('edit');
+        notices.dismissNotice(noticeId);
         applyEdit(inverseEdit);
       }
-      const isApplied = applyEdit(edit);
-      if (isApplied) notices.showNotice(message, { action: { label: 'Undo', onPress: undoEdit } });
-      return isApplied;
+      return true;
     },
   };
 }

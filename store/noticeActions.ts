@@ -1,26 +1,23 @@
-import type { Notice, NoticeChannel, StateStore } from './appState';
+import type { Notice, StateStore } from './appState';
 
 export interface NoticeActions {
-  /** Replaces the notice of the same channel, which is `edit` by default. */
-  showNotice(message: string, options?: Partial<Pick<Notice, 'channel' | 'action'>>): void;
-  dismissNotice(channel: NoticeChannel): void;
+  /** Replaces the notice of the same channel, which is `edit` by default, and returns the new notice's id. */
+  showNotice(message: string, options?: Partial<Pick<Notice, 'channel' | 'action'>>): number;
+  dismissNotice(noticeId: number): void;
 }
 
 export function createNoticeActions(stateStore: StateStore): NoticeActions {
   let lastNoticeId = 0;
-
-  function listOtherNotices(channel: NoticeChannel): Notice[] {
-    return stateStore.getState().notices.filter((notice) => notice.channel !== channel);
-  }
-
   return {
     showNotice(message, { channel = 'edit', action } = {}) {
       lastNoticeId += 1;
-      stateStore.setState({ notices: [...listOtherNotices(channel), { id: lastNoticeId, channel, message, action }] });
+      const otherNotices = stateStore.getState().notices.filter((notice) => notice.channel !== channel);
+      stateStore.setState({ notices: [...otherNotices, { id: lastNoticeId, channel, message, action }] });
+      return lastNoticeId;
     },
 
-    dismissNotice(channel) {
-      stateStore.setState({ notices: listOtherNotices(channel) });
+    dismissNotice(noticeId) {
+      stateStore.setState(({ notices }) => ({ notices: notices.filter((notice) => notice.id !== noticeId) }));
     },
   };
 }

@@ -103,3 +103,8 @@ export function findVoltageMismatch(presetKey: string | null, circuitVoltage: Vo
   const suggestedVoltage = findPreset(presetKey)?.suggestedVoltage;
   return suggestedVoltage === circuitVoltage ? undefined : suggestedVoltage;
 }
+
+export function describeVoltageMismatch(presetKey: string | null, circuitVoltage: Voltage): string | undefined {
+  const suggestedVoltage = findVoltageMismatch(presetKey, circuitVoltage);
+  return suggestedVoltage && `normally a ${suggestedVoltage} V appliance`;
+}

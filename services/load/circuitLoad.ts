@@ -1,4 +1,5 @@
 import type { Breaker, PanelsById } from '../panel/panelSchema';
+import { formatAmps } from '../text/formatting';
 import { calculateBreakerLegLoad, calculateLegReading } from './legLoad';
 import type { DisplayStatus, LoadStatus } from './loadStatus';
 
@@ -18,4 +19,9 @@ export function calculateCircuitLoad(breaker: Breaker, panelsById: PanelsById): 
 
 export function getDisplayStatus(breaker: Breaker, load: CircuitLoad): DisplayStatus {
   return breaker.switchOn ? load.status : 'off';
+}
+
+export function formatCircuitAmps(breaker: Breaker, load: CircuitLoad): string {
+  if (!breaker.switchOn) return 'OFF';
+  return load.status === 'unknown' ? '? A' : formatAmps(load.circuitAmps);
 }

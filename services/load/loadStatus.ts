@@ -33,7 +33,7 @@ export function getWorstStatus(statuses: readonly LoadStatus[]): LoadStatus {
   return statuses.reduce((worst, status) => (isWorseStatus(status, worst) ? status : worst), 'green');
 }
 
-export function getStatusLabel(status: DisplayStatus, loadPct: number): string {
+export function getStatusLabel(status: DisplayStatus, loadPct = 0): string {
   return status === 'red' && loadPct > OVERLOAD_THRESHOLD_PCT ? 'Overloaded' : STATUS_LABELS[status];
 }
 
@@ -48,4 +48,9 @@ function roundLoadPct(loadPct: number): number {
 
 export function formatLoadPct(loadPct: number): string {
   return `${roundLoadPct(loadPct)}%`;
+}
+
+/** Returns what a screen reader announces for a bar, such as "95%, Could trip". */
+export function describeLoad(status: DisplayStatus, loadPct: number): string {
+  return `${formatLoadPct(loadPct)}, ${getStatusLabel(status, loadPct)}`;
 }

@@ -1,6 +1,8 @@
 import type { CreateId } from '../services';
+import { parseOptionalText } from '../text/fieldInput';
 import { normalizeText } from '../text/userText';
 import { createBreaker, insertBreaker, isOutletRating, removeBreaker, splitPlacement } from './breakerEdits';
+import { MAX_LABEL_LENGTH } from './limits';
 import { createPanel, insertPanels } from './panelEdits';
 import type { Breaker, Panel, PanelsById } from './panelSchema';
 import { getPlacement, type Placement } from './placement';
@@ -38,6 +40,11 @@ export function createDraftFromBreaker(breaker: Breaker): BreakerDraft {
   const { label, protectionType, isSpare, subpanelId } = breaker;
   const subpanel: SubpanelChoice = subpanelId === null ? { kind: 'none' } : { kind: 'existing', panelId: subpanelId };
   return { ...createEmptyDraft(getPlacement(breaker), breaker.rating), label, protectionType, isSpare, subpanel };
+}
+
+/** The label is the only part of a draft that the form lets the user make invalid. */
+export function findLabelError(draft: BreakerDraft): string | null {
+  return parseOptionalText(draft.label, MAX_LABEL_LENGTH).error;
 }
 
 export function isFeederDraft(draft: BreakerDraft): boolean {

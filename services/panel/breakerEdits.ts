@@ -36,6 +36,10 @@ export function isOutletRating(rating: number): boolean {
   return rating === 15 || rating === 20;
 }
 
+export function isOutletCircuit(breaker: Breaker): boolean {
+  return breaker.poles === 1 && isOutletRating(breaker.rating);
+}
+
 /** Returns one single-pole placement for each pole of `placement`, from top to bottom. */
 export function splitPlacement(placement: Placement): Placement[] {
   if (placement.slotPosition === null) {

@@ -10,6 +10,13 @@ export const PROTECTION_LABELS: Record<Breaker['protectionType'], string> = {
   dual: 'GFCI + AFCI',
 };
 
+export const PROTECTION_DESCRIPTIONS: Record<Breaker['protectionType'], string> = {
+  none: 'If the breaker has a small test button, choose the type printed beside it.',
+  gfci: 'A GFCI breaker guards against shocks near water.',
+  afci: 'An AFCI breaker guards against fires from sparking wires.',
+  dual: 'A dual-function breaker guards against both shocks and sparking wires.',
+};
+
 /** Returns "7", "3/5", "9A" or "29B/31A". */
 export function formatSlots(placement: Placement): string {
   const parts = placement.slotPosition === null ? listSlots(placement) : listPositions(placement).map(getPositionKey);

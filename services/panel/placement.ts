@@ -39,6 +39,11 @@ export function getPlacement({ slot, poles, slotPosition }: Placement): Placemen
   return { slot, poles, slotPosition };
 }
 
+/** Orders by slot, and within a slot from top to bottom. */
+export function comparePlacements(first: Placement, second: Placement): number {
+  return first.slot - second.slot || Number(first.slotPosition === 'B') - Number(second.slotPosition === 'B');
+}
+
 export function listAllSlots(slotCount: number): number[] {
   return Array.from({ length: slotCount }, (_, index) => index + 1);
 }

@@ -14,8 +14,9 @@ export function getBreakerPath({ panel, breaker }: Circuit): BreakerPath {
   return { panelId: panel.id, breakerId: breaker.id };
 }
 
+/** The result has no prototype, so an id such as "constructor" in a route finds nothing. */
 export function indexPanelsById(panels: readonly Panel[]): PanelsById {
-  return Object.fromEntries(panels.map((panel) => [panel.id, panel]));
+  return Object.assign(Object.create(null), Object.fromEntries(panels.map((panel) => [panel.id, panel])));
 }
 
 export function sortNewestFirst(panels: readonly Panel[]): Panel[] {

@@ -1,5 +1,6 @@
 import type { Breaker, Panel, PanelsById } from './panelSchema';
-import { type Circuit, getBreakerPath, patchBreaker } from './records';
+import { comparePlacements } from './placement';
+import { type Circuit, getBreakerPath, patchBreaker, sortNewestFirst } from './records';
 
 /** Why a breaker cannot feed a panel. */
 export type LinkConflict = 'cycle' | 'secondFeeder';
@@ -29,20 +30,36 @@ export function findFeeder(panelId: string, panelsById: PanelsById): Circuit | u
   return undefined;
 }
 
+export function findTopLevelPanel(panel: Panel, panelsById: PanelsById): Panel {
+  const feeder = findFeeder(panel.id, panelsById);
+  return feeder ? findTopLevelPanel(feeder.panel, panelsById) : panel;
+}
+
+/** Returns whether every feeder between `ancestorId` and `panelId` is switched on. */
+export function isSuppliedFrom(panelId: string, ancestorId: string, panelsById: PanelsById): boolean {
+  if (panelId === ancestorId) return true;
+  const feeder = findFeeder(panelId, panelsById);
+  return feeder !== undefined && feeder.breaker.switchOn && isSuppliedFrom(feeder.panel.id, ancestorId, panelsById);
+}
+
 /** Returns `panel`, then its readable subpanels at every depth. */
 export function listPanelTree(panel: Panel, panelsById: PanelsById): Panel[] {
   const subpanels = panel.breakers.flatMap((breaker) => findSubpanel(breaker, panelsById) ?? []);
   return [panel, ...subpanels.flatMap((subpanel) => listPanelTree(subpanel, panelsById))];
 }
 
-function compareBySlot(first: Breaker, second: Breaker): number {
-  return first.slot - second.slot || (first.slotPosition === 'A' ? -1 : 1);
+/** Returns every panel: the most recently edited home first, each followed by its subpanels. */
+export function listPanelsByHome(panelsById: PanelsById): Panel[] {
+  const topLevelPanels = sortNewestFirst(Object.values(panelsById)).map((panel) =>
+    findTopLevelPanel(panel, panelsById),
+  );
+  return [...new Set(topLevelPanels)].flatMap((panel) => listPanelTree(panel, panelsById));
 }
 
 /** Returns the circuits of `panel` and of its subpanels, each panel's in slot order. */
 export function listTreeCircuits(panel: Panel, panelsById: PanelsById): Circuit[] {
   return listPanelTree(panel, panelsById).flatMap((treePanel) =>
-    [...treePanel.breakers].sort(compareBySlot).map((breaker) => ({ panel: treePanel, breaker })),
+    [...treePanel.breakers].sort(comparePlacements).map((breaker) => ({ panel: treePanel, breaker })),
   );
 }
 
