@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import type { DisplayStatus } from '@/services/load/loadStatus';
+import { useTransitionStyle } from '../theme/MotionProvider';
+import { HARDWARE_COLORS } from '../theme/hardware';
+import { RADIUS } from '../theme/metrics';
+import { useColors } from '../theme/useTheme';
+import { STATUS_APPEARANCE } from './statusAppearance';
+
+interface LoadBarProps {
+  loadPct: number;
+  status: DisplayStatus;
+  height?: number;
+  trackColor?: string;
+}
+
+/** Filled to `loadPct`, capped at 100. The defaults suit a bar inside the enclosure. */
+export function LoadBar({ loadPct, status, height = 5, trackColor }: LoadBarProps): ReactElement {
+  const colors = useColors();
+  const transitionStyle = useTransitionStyle('width');
+  const backgroundColor = colors[STATUS_APPEARANCE[status].fill];
+  return (
+    <View style={[styles.track, { height, backgroundColor: trackColor ?? HARDWARE_COLORS.recess }]}>
+      <Animated.View style={[styles.fill, transitionStyle, { width: `${Math.min(loadPct, 100)}%`, backgroundColor }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { overflow: 'hidden', borderRadius: RADIUS.pill },
+  fill: { height: '100%', borderRadius: RADIUS.pill },
+});

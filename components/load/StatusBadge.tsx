@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+import { type DisplayStatus, formatLoadPct, getStatusLabel } from '@/services/load/loadStatus';
+import { Badge } from '../common/Badge';
+import { STATUS_APPEARANCE } from './statusAppearance';
+
+export function StatusBadge({ status, label }: { status: DisplayStatus; label: string }): ReactElement {
+  const { tone, icon } = STATUS_APPEARANCE[status];
+  return <Badge tone={tone} icon={icon} label={label} />;
+}
+
+export function LoadPctBadge({ status, loadPct }: { status: DisplayStatus; loadPct: number }): ReactElement {
+  const hasFigure = status !== 'off' && status !== 'unknown';
+  return <StatusBadge status={status} label={hasFigure ? formatLoadPct(loadPct) : getStatusLabel(status)} />;
+}

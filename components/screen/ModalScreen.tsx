@@ -1,0 +1,29 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Portal } from 'react-native-paper';
+import { type Edge, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Screen, type ScreenProps } from './Screen';
+import { ScreenHeader } from './ScreenHeader';
+
+const ALL_EDGES: Edge[] = ['top', 'left', 'right', 'bottom'];
+
+interface ModalScreenProps extends Pick<ScreenProps, 'footer' | 'children'> {
+  title: string;
+  actions?: ReactNode;
+}
+
+/** An iOS modal has its own insets and renders above the root portal, so it needs its own provider and host. */
+export function ModalScreen({ title, actions, footer, children }: ModalScreenProps): ReactElement {
+  return (
+    <SafeAreaProvider>
+      <Portal.Host>
+        <Screen
+          header={<ScreenHeader title={title} backLabel="Cancel" actions={actions} />}
+          footer={footer}
+          safeAreaEdges={ALL_EDGES}
+        >
+          {children}
+        </Screen>
+      </Portal.Host>
+    </SafeAreaProvider>
+  );
+}
