@@ -1,0 +1,1 @@
+export { PanelListScreen as default } from '@/components/panelList/PanelListScreen';

@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import type { ScrollViewProps } from 'react-native';
+import type { IndexedCircuit } from '@/services/devices/circuitIndex';
+import { searchCircuits } from '@/services/devices/deviceSearch';
+import type { BreakerPath, DevicePath } from '@/services/panel/records';
+import { EmptyState } from '../common/EmptyState';
+import { KeyboardScrollView } from '../forms/KeyboardScrollView';
+import { GroupedList, type RowGroup } from '../screen/GroupedList';
+import { BreakerResultRow } from './BreakerResultRow';
+import { HomeDeviceRow } from './HomeDeviceRow';
+
+interface DeviceListProps {
+  panelId: string;
+  circuits: IndexedCircuit[];
+  query: string;
+}
+
+function getPathKey(path: DevicePath | BreakerPath): string {
+  return Object.values(path).join(':');
+}
+
+function renderScrollView(props: ScrollViewProps): ReactElement<ScrollViewProps> {
+  return <KeyboardScrollView {...props} />;
+}
+
+export function DeviceList({ panelId, circuits, query }: DeviceListProps): ReactElement {
+  const isSearching = query.trim() !== '';
+  const { roomGroups, breakerPaths } = searchCircuits(circuits, query);
+  const groups: RowGroup<DevicePath | BreakerPath>[] = [
+    ...roomGroups.map(({ room, devicePaths }) => ({
+      key: `room:${room}`,
+      title: room || 'No room',
+      rows: devicePaths,
+    })),
+    { key: 'breakers', title: 'Breakers', rows: breakerPaths },
+  ];
+  return (
+    <GroupedList
+      groups={groups}
+      getRowKey={getPathKey}
+      renderRow={(path) =>
+        'deviceId' in path ? (
+          <HomeDeviceRow {...path} currentPanelId={panelId} isSearchResult={isSearching} />
+        ) : (
+          <BreakerResultRow path={path} currentPanelId={panelId} />
+        )
+      }
+      renderScrollComponent={renderScrollView}
+      ListEmptyComponent={
+        isSearching ? (
+          <EmptyState
+            illustration="magnify"
+            title="No match"
+            message="Try a device, a room, a breaker’s label or a slot number."
+          />
+        ) : (
+          <EmptyState
+            illustration="power-plug-outline"
+            title="No devices yet"
+            message="Go back to the panel, tap a breaker and add what it powers. Everything appears here, room by room."
+          />
+        )
+      }
+    />
+  );
+}
