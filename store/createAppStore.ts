@@ -8,9 +8,15 @@ import { createDeviceActions, type DeviceActions } from './deviceActions';
 import { createEditContext } from './editContext';
 import { createNoticeActions, type NoticeActions } from './noticeActions';
 import { createPanelActions, type PanelActions } from './panelActions';
+import { createPlanningActions, type PlanningActions } from './planningActions';
 
 /** An action that returns a boolean returns whether it was applied. A refused action changes nothing. */
-export type AppActions = NoticeActions & AutosaveActions & PanelActions & BreakerActions & DeviceActions;
+export type AppActions = NoticeActions &
+  AutosaveActions &
+  PanelActions &
+  BreakerActions &
+  DeviceActions &
+  PlanningActions;
 
 export interface AppStore {
   stateStore: StateStore;
@@ -40,6 +46,7 @@ export function createAppStore(services: Services): AppStore {
       ...createPanelActions(editContext),
       ...createBreakerActions(editContext),
       ...createDeviceActions(editContext),
+      ...createPlanningActions(editContext),
     },
   };
 }

@@ -29,8 +29,19 @@ export function insertDevice(panelsById: PanelsById, path: BreakerPath, device: 
   });
 }
 
+/** A nameplate that equals the running watts follows a change to them, and no nameplate stays below raised watts. */
+function adjustNameplateVa({ nameplateVa, watts }: Device, newWatts: number): number | null {
+  if (nameplateVa === null || newWatts === watts) return nameplateVa;
+  return nameplateVa === watts ? newWatts : Math.max(nameplateVa, newWatts);
+}
+
 export function updateDevice(panelsById: PanelsById, path: DevicePath, settings: DeviceSettings): PanelsById {
-  return patchDevice(panelsById, path, deviceSchema.parse({ ...requireDevice(panelsById, path), ...settings }));
+  const device = requireDevice(panelsById, path);
+  return patchDevice(
+    panelsById,
+    path,
+    deviceSchema.parse({ ...device, ...settings, nameplateVa: adjustNameplateVa(device, settings.watts) }),
+  );
 }
 
 export function removeDevice(panelsById: PanelsById, path: DevicePath): PanelsById {

@@ -120,6 +120,14 @@ const SAMPLE_CIRCUITS: SampleCircuit[] = [
   },
 ];
 
+const SAMPLE_ANSWERS: Panel['serviceLoadInput'] = {
+  floorAreaSqFt: 1800,
+  servesWholeHome: true,
+  disconnectRating: null,
+  answeredLoadTypes: ['other'],
+  unmappedLoads: [],
+};
+
 /** Creates the panel behind "Try a sample home": one red circuit, two yellow ones, and free slots to plan with. */
 export function createSampleHome(createId: CreateId): Panel {
   const panel = createPanel(createId(), { name: 'Sample home', slotCount: 24, mainRating: 200, hasMainBreaker: true });
@@ -132,5 +140,5 @@ export function createSampleHome(createId: CreateId): Panel {
       devices: devices.map((device) => ({ ...createDevice(createId(), { ...device, room }), on: device.on })),
     }),
   );
-  return { ...panel, breakers };
+  return { ...panel, breakers, serviceLoadInput: SAMPLE_ANSWERS };
 }

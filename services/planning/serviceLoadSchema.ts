@@ -1,14 +1,50 @@
 import { z } from 'zod';
+import { MAX_DEVICE_WATTS, MAX_NAME_LENGTH } from '../panel/limits';
+import { COMMON_MAIN_RATINGS, OTHER_MAIN_RATINGS } from '../panel/sizes';
 
+export const MIN_FLOOR_AREA_SQ_FT = 100;
+export const MAX_FLOOR_AREA_SQ_FT = 20_000;
+
+/** `cooking`, `dryer` and `waterHeater` are appliances that the review asks about. `baseLoad` adds nothing. */
 export const loadCategorySchema = z.enum([
-  'appliance',
-  'evse',
+  'cooking',
+  'dryer',
+  'waterHeater',
   'cooling',
   'heatPump',
   'supplementalHeat',
   'centralResistanceHeat',
   'roomResistanceHeat',
   'furnaceBlower',
+  'evse',
+  'appliance',
+  'baseLoad',
 ]);
 
-export const serviceLoadInputSchema = z.object({ floorAreaSqFt: z.int().min(100).max(20_000) });
+/** The topics of the review. */
+export const loadTypeSchema = z.enum(['cooking', 'dryer', 'waterHeater', 'heating', 'cooling', 'other']);
+
+const equipmentSchema = z.object({
+  name: z.string().trim().min(1).max(MAX_NAME_LENGTH),
+  category: loadCategorySchema,
+  va: z.int().min(1).max(MAX_DEVICE_WATTS),
+});
+
+export const serviceLoadInputSchema = z.object({
+  floorAreaSqFt: z.int().min(MIN_FLOOR_AREA_SQ_FT).max(MAX_FLOOR_AREA_SQ_FT).nullable().default(null),
+  servesWholeHome: z.boolean().nullable().default(null),
+  /** The rating of the service disconnect, for a panel without a main breaker. */
+  disconnectRating: z
+    .literal([...COMMON_MAIN_RATINGS, ...OTHER_MAIN_RATINGS])
+    .nullable()
+    .default(null),
+  /** The types answered "gas or none". For `other`, the answer is that nothing else is missing. */
+  answeredLoadTypes: z.array(loadTypeSchema).default([]),
+  /** Equipment that was added in the review and is on no breaker. */
+  unmappedLoads: z.array(equipmentSchema).default([]),
+});
+
+export type LoadCategory = z.infer<typeof loadCategorySchema>;
+export type LoadType = z.infer<typeof loadTypeSchema>;
+export type Equipment = z.infer<typeof equipmentSchema>;
+export type HomeAnswers = z.infer<typeof serviceLoadInputSchema>;

@@ -1,0 +1,42 @@
+import { insertDevice } from '../panel/deviceEdits';
+import type { PanelsById } from '../panel/panelSchema';
+import { type BreakerPath, type DevicePath, patchDevice, patchPanel, requirePanel } from '../panel/records';
+import type { CreateId } from '../services';
+import { getHomeAnswers, type UnmappedLoadPath } from './homeReview';
+import { createEquipmentDevice, LOAD_CATEGORIES } from './loadCategories';
+import { type Equipment, type HomeAnswers, serviceLoadInputSchema } from './serviceLoadSchema';
+
+/** An existing device, a breaker that gets a new device, or an unmapped load. The index after the last adds one. */
+export type EquipmentTarget = DevicePath | BreakerPath | UnmappedLoadPath;
+
+export function updateHomeAnswers(panelsById: PanelsById, panelId: string, patch: Partial<HomeAnswers>): PanelsById {
+  const answers = getHomeAnswers(requirePanel(panelsById, panelId));
+  return patchPanel(panelsById, panelId, { serviceLoadInput: serviceLoadInputSchema.parse({ ...answers, ...patch }) });
+}
+
+export function saveEquipment(
+  panelsById: PanelsById,
+  target: EquipmentTarget,
+  equipment: Equipment,
+  createId: CreateId,
+): PanelsById {
+  const { name, category, va } = equipment;
+  if ('deviceId' in target) return patchDevice(panelsById, target, { name, loadCategory: category, nameplateVa: va });
+  if ('breakerId' in target) {
+    return insertDevice(
+      panelsById,
+      target,
+      createEquipmentDevice(createId(), equipment, LOAD_CATEGORIES[category].presetKey),
+    );
+  }
+  const unmappedLoads = [...getHomeAnswers(requirePanel(panelsById, target.panelId)).unmappedLoads];
+  unmappedLoads.splice(target.unmappedIndex, 1, equipment);
+  return updateHomeAnswers(panelsById, target.panelId, { unmappedLoads });
+}
+
+export function removeUnmappedLoad(panelsById: PanelsById, { panelId, unmappedIndex }: UnmappedLoadPath): PanelsById {
+  const { unmappedLoads } = getHomeAnswers(requirePanel(panelsById, panelId));
+  return updateHomeAnswers(panelsById, panelId, {
+    unmappedLoads: unmappedLoads.filter((_, index) => index !== unmappedIndex),
+  });
+}
