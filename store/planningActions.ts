@@ -2,7 +2,7 @@ import { insertPanels } from '@/services/panel/panelEdits';
 import { type BreakerPath, patchBreaker } from '@/services/panel/records';
 import type { Addition } from '@/services/planning/addition';
 import type { UnmappedLoadPath } from '@/services/planning/homeReview';
-import { copyHomeWithPlan, insertPlan } from '@/services/planning/planEdits';
+import { insertPlan, insertPlanIntoCopy } from '@/services/planning/planEdits';
 import {
   type EquipmentTarget,
   removeUnmappedLoad,
@@ -17,9 +17,8 @@ export interface PlanningActions {
   saveEquipment(target: EquipmentTarget, equipment: Equipment): boolean;
   deleteUnmappedLoad(path: UnmappedLoadPath): boolean;
   markBreakerSpare(path: BreakerPath): boolean;
-  addPlan(panelId: string, addition: Addition): boolean;
-  /** Returns the id of the copy of `panelId`, or undefined if the edit is refused. */
-  addPlanToCopy(panelId: string, addition: Addition): string | undefined;
+  /** Returns the first planned breaker, or undefined if the edit is refused. */
+  addPlan(panelId: string, addition: Addition, destination: 'panel' | 'copy'): BreakerPath | undefined;
 }
 
 export function createPlanningActions({ applyEdit, createId }: EditContext): PlanningActions {
@@ -28,16 +27,16 @@ export function createPlanningActions({ applyEdit, createId }: EditContext): Pla
     saveEquipment: (target, equipment) => applyEdit((panels) => saveEquipment(panels, target, equipment, createId)),
     deleteUnmappedLoad: (path) => applyEdit((panels) => removeUnmappedLoad(panels, path)),
     markBreakerSpare: (path) => applyEdit((panels) => patchBreaker(panels, path, { isSpare: true })),
-    addPlan: (panelId, addition) => applyEdit((panels) => insertPlan(panels, panelId, addition, createId)),
 
-    addPlanToCopy(panelId, addition) {
-      let copiedPanelId: string | undefined;
-      const isApplied = applyEdit((panels) => {
-        const copy = copyHomeWithPlan(panels, panelId, addition, createId);
-        copiedPanelId = copy.copiedPanelId;
-        return insertPanels(panels, copy.copies);
+    addPlan(panelId, addition, destination) {
+      const applyPlan = destination === 'copy' ? insertPlanIntoCopy : insertPlan;
+      let plannedPath: BreakerPath | undefined;
+      applyEdit((panels) => {
+        const { panelsById, path } = applyPlan(panels, panelId, addition, createId);
+        plannedPath = path;
+        return panelsById;
       });
-      return isApplied ? copiedPanelId : undefined;
+      return plannedPath;
     },
   };
 }

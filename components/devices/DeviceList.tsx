@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
-import type { ScrollViewProps } from 'react-native';
 import type { IndexedCircuit } from '@/services/devices/circuitIndex';
 import { searchCircuits } from '@/services/devices/deviceSearch';
 import type { BreakerPath, DevicePath } from '@/services/panel/records';
 import { EmptyState } from '../common/EmptyState';
-import { KeyboardScrollView } from '../forms/KeyboardScrollView';
 import { GroupedList, type RowGroup } from '../screen/GroupedList';
 import { BreakerResultRow } from './BreakerResultRow';
 import { HomeDeviceRow } from './HomeDeviceRow';
@@ -17,10 +15,6 @@ interface DeviceListProps {
 
 function getPathKey(path: DevicePath | BreakerPath): string {
   return Object.values(path).join(':');
-}
-
-function renderScrollView(props: ScrollViewProps): ReactElement<ScrollViewProps> {
-  return <KeyboardScrollView {...props} />;
 }
 
 export function DeviceList({ panelId, circuits, query }: DeviceListProps): ReactElement {
@@ -45,7 +39,7 @@ export function DeviceList({ panelId, circuits, query }: DeviceListProps): React
           <BreakerResultRow path={path} currentPanelId={panelId} />
         )
       }
-      renderScrollComponent={renderScrollView}
+      isKeyboardAware
       ListEmptyComponent={
         isSearching ? (
           <EmptyState

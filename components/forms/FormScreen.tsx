@@ -2,11 +2,11 @@ import { type PropsWithChildren, type ReactElement, type ReactNode, useEffect, u
 import { type KeyboardAwareScrollViewRef, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ModalForm } from '@/hooks/useModalForm';
-import { ConfirmDialog } from '../common/ConfirmDialog';
 import { TextButton } from '../common/TextButton';
 import { ModalScreen } from '../screen/ModalScreen';
 import { ScreenFooter } from '../screen/Screen';
 import { contentStyles } from '../screen/ScrollContent';
+import { DiscardDialog } from './DiscardDialog';
 import { KeyboardScrollView } from './KeyboardScrollView';
 
 interface FormScreenProps extends PropsWithChildren {
@@ -49,16 +49,7 @@ export function FormScreen(props: FormScreenProps): ReactElement {
       <KeyboardScrollView ref={scrollViewRef} contentContainerStyle={contentStyles.stack}>
         {children}
       </KeyboardScrollView>
-      {form.isDiscardPending && (
-        <ConfirmDialog
-          title="Discard your changes?"
-          message="What you entered here hasn’t been saved."
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          onConfirm={form.confirmDiscard}
-          onCancel={form.cancelDiscard}
-        />
-      )}
+      <DiscardDialog form={form} />
     </ModalScreen>
   );
 }

@@ -42,6 +42,11 @@ export function PanelMenuButton({ panelId, panelName, location }: PanelMenuButto
   ];
   const actions: SheetAction[] = [
     ...(location === 'list' ? listActions : panelActions),
+    {
+      label: 'Compare',
+      icon: 'compare-horizontal',
+      onPress: () => openRoute({ pathname: '/panel/[panelId]/compare', params }),
+    },
     { label: 'Duplicate', icon: 'content-copy', onPress: copyPanel },
     { label: 'Delete', icon: 'trash-can-outline', isDestructive: true, onPress: () => setOverlay('deleteDialog') },
   ];

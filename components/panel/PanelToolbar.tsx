@@ -9,6 +9,7 @@ import { createStylesHook } from '../theme/useTheme';
 
 const TOOLBAR_LINKS: { label: string; icon: IconName; pathname: string }[] = [
   { label: 'Devices', icon: 'power-plug-outline', pathname: '/panel/[panelId]/devices' },
+  { label: 'Will it fit?', icon: 'clipboard-check-outline', pathname: '/panel/[panelId]/plan' },
 ];
 
 export function PanelToolbar({ panelId }: { panelId: string }): ReactElement {

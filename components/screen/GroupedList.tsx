@@ -1,7 +1,15 @@
 import type { ReactElement } from 'react';
-import { FlatList, type FlatListProps, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  FlatList,
+  type FlatListProps,
+  type ScrollViewProps,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { ListCell } from '../common/ListGroup';
 import { SectionTitle } from '../common/Section';
+import { KeyboardScrollView } from '../forms/KeyboardScrollView';
 import { SPACING } from '../theme/metrics';
 import { contentStyles } from './ScrollContent';
 
@@ -21,7 +29,7 @@ interface ListItem<Row> {
 
 interface GroupedListProps<Row> extends Pick<
   FlatListProps<unknown>,
-  'ListHeaderComponent' | 'ListFooterComponent' | 'ListEmptyComponent' | 'renderScrollComponent'
+  'ListHeaderComponent' | 'ListFooterComponent' | 'ListEmptyComponent'
 > {
   /** A group without rows is omitted. */
   groups: readonly RowGroup<Row>[];
@@ -29,6 +37,8 @@ interface GroupedListProps<Row> extends Pick<
   renderRow: (row: Row) => ReactElement;
   /** The least height that the rest of the screen takes, which decides how many rows the first frame needs. */
   reservedHeight?: number;
+  /** Keeps the content clear of the keyboard, on a screen with a text field. */
+  isKeyboardAware?: boolean;
 }
 
 function flattenGroups<Row>(groups: readonly RowGroup<Row>[]): ListItem<Row>[] {
@@ -39,12 +49,17 @@ function flattenGroups<Row>(groups: readonly RowGroup<Row>[]): ListItem<Row>[] {
   return items;
 }
 
+function renderKeyboardScrollView(props: ScrollViewProps): ReactElement<ScrollViewProps> {
+  return <KeyboardScrollView {...props} />;
+}
+
 /** A virtualized list of titled cards. */
 export function GroupedList<Row>({
   groups,
   getRowKey,
   renderRow,
   reservedHeight = 200,
+  isKeyboardAware,
   ...listProps
 }: GroupedListProps<Row>): ReactElement {
   const { height } = useWindowDimensions();
@@ -75,6 +90,7 @@ export function GroupedList<Row>({
       renderItem={renderItem}
       initialNumToRender={Math.max(2, Math.ceil((height - reservedHeight) / MIN_ROW_HEIGHT))}
       windowSize={5}
+      renderScrollComponent={isKeyboardAware ? renderKeyboardScrollView : undefined}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={contentStyles.list}

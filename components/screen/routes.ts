@@ -23,3 +23,7 @@ export function getEditBreakerHref({ panelId, breakerId }: BreakerPath): Href {
 export function getEditDeviceHref(path: DevicePath): Href {
   return { pathname: '/edit-device', params: path };
 }
+
+export function getHomeReviewHref(panelId: string): Href {
+  return { pathname: '/panel/[panelId]/plan/home', params: { panelId } };
+}

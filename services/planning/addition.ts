@@ -117,9 +117,10 @@ function listCircuits(
       return [{ ...circuit, presetKey: 'hotTub', isOutdoor: true, needsGfci: true, needsDisconnect: true }];
     }
     case 'custom': {
+      const applianceCategory = draft.isContinuous ? 'continuousAppliance' : 'appliance';
       const equipment: Equipment = {
         name,
-        category: draft.isSpaceHeating ? 'roomResistanceHeat' : 'appliance',
+        category: draft.isSpaceHeating ? 'roomResistanceHeat' : applianceCategory,
         va: getNumber('watts'),
       };
       return [

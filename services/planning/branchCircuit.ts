@@ -84,10 +84,12 @@ export function sizeBranchCircuit(input: BranchCircuitInput): BranchCircuit {
   const breakerAmps = findBreakerAmps(input);
   if (breakerAmps === undefined) throw new RangeError(`no standard breaker rating for input ${JSON.stringify(input)}`);
   const minAmpacity = input.sizingRule === 'range' ? breakerAmps : requiredAmps;
+  // A compressor has its own overload protection, so its breaker may exceed the conductor's limit.
+  const protectedAmps = input.sizingRule === 'nameplateMcaMocp' ? 0 : breakerAmps;
   return {
     requiredAmps,
     breakerAmps,
-    nmAwg: findConductor('nmAmpacity', minAmpacity, breakerAmps),
-    conduitAwg: findConductor('conduitAmpacity', minAmpacity, breakerAmps),
+    nmAwg: findConductor('nmAmpacity', minAmpacity, protectedAmps),
+    conduitAwg: findConductor('conduitAmpacity', minAmpacity, protectedAmps),
   };
 }

@@ -2,6 +2,7 @@ import { formatSlots, getCircuitName } from '../panel/breakerLabels';
 import type { Breaker, Panel, PanelsById, Voltage } from '../panel/panelSchema';
 import { type BreakerPath, type Circuit, type DevicePath, getBreakerPath } from '../panel/records';
 import { findSubpanel, findTopLevelPanel, listTreeCircuits } from '../panel/subpanels';
+import { formatWatts } from '../text/formatting';
 import { classifyDevice, LOAD_CATEGORIES } from './loadCategories';
 import {
   type HomeAnswers,
@@ -45,6 +46,8 @@ export interface HomeReview {
   /** Double-pole breakers with no device that are not marked spare. */
   unidentifiedBreakers: ReviewedBreaker[];
   unreadableFeeders: ReviewedBreaker[];
+  /** The topics that a listed load answers. */
+  foundLoadTypes: LoadType[];
   unansweredLoadTypes: LoadType[];
 }
 
@@ -111,7 +114,8 @@ export function reviewHome(panel: Panel, panelsById: PanelsById): HomeReview {
   const answers = getHomeAnswers(topLevelPanel);
   const circuits = listTreeCircuits(topLevelPanel, panelsById);
   const loads = [...circuits.flatMap(listDeviceLoads), ...listUnmappedLoads(topLevelPanel)];
-  const answeredLoadTypes = new Set([...answers.answeredLoadTypes, ...loads.flatMap(listAnsweredLoadTypes)]);
+  const foundLoadTypes = [...new Set(loads.flatMap(listAnsweredLoadTypes))];
+  const answeredLoadTypes = new Set([...answers.answeredLoadTypes, ...foundLoadTypes]);
   return {
     panelId: topLevelPanel.id,
     panelName: topLevelPanel.name,
@@ -122,6 +126,19 @@ export function reviewHome(panel: Panel, panelsById: PanelsById): HomeReview {
     unreadableFeeders: circuits
       .filter(({ breaker }) => breaker.subpanelId !== null && !findSubpanel(breaker, panelsById))
       .map(describeBreaker),
+    foundLoadTypes,
     unansweredLoadTypes: loadTypeSchema.options.filter((loadType) => !answeredLoadTypes.has(loadType)),
   };
+}
+
+/** Returns "Range or oven · 12,000 W · 40 A breaker". The category is omitted where it repeats the name. */
+export function describeReviewedLoad({ name, category, va, breakerRating, isPlanned }: ReviewedLoad): string {
+  const categoryLabel = category === null ? 'Kind unknown' : LOAD_CATEGORIES[category].label;
+  const parts = [
+    isPlanned && 'Planned',
+    categoryLabel !== name && categoryLabel,
+    formatWatts(va),
+    breakerRating === null ? 'Not on your map' : `${breakerRating} A breaker`,
+  ];
+  return parts.filter(Boolean).join(' · ');
 }

@@ -24,6 +24,7 @@ export const LOAD_CATEGORIES: Record<LoadCategory, CategoryDefinition> = {
   furnaceBlower: { label: 'Furnace fan', loadType: 'heating', presetKey: 'gasFurnace' },
   evse: { label: 'EV charger', loadType: 'other', presetKey: 'evCharger' },
   appliance: { label: 'Other fixed equipment', loadType: 'other', presetKey: null },
+  continuousAppliance: { label: 'Other, runs for hours', loadType: 'other', presetKey: null },
   baseLoad: { label: 'Portable or lighting', loadType: 'other', presetKey: null },
 };
 

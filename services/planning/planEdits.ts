@@ -1,8 +1,9 @@
 import { createBreaker, insertBreaker } from '../panel/breakerEdits';
 import { MAX_LABEL_LENGTH } from '../panel/limits';
 import { copyPanelTree } from '../panel/panelCopies';
-import type { Breaker, Panel, PanelsById } from '../panel/panelSchema';
-import { requirePanel } from '../panel/records';
+import { insertPanels } from '../panel/panelEdits';
+import type { Breaker, PanelsById } from '../panel/panelSchema';
+import { type BreakerPath, requirePanel } from '../panel/records';
 import { RefusedEditError } from '../panel/refusedEditError';
 import { listPanelTree } from '../panel/subpanels';
 import type { CreateId } from '../services';
@@ -12,7 +13,6 @@ import { reviewHome } from './homeReview';
 import { createEquipmentDevice } from './loadCategories';
 import { listReplacedLoads, placeCircuits, type PlacedCircuit, removeLoads } from './planSpace';
 import { updateHomeAnswers } from './reviewEdits';
-import { loadTypeSchema } from './serviceLoadSchema';
 
 function createPlannedBreaker({ circuit, placement }: PlacedCircuit, createId: CreateId): Breaker {
   return createBreaker({
@@ -26,40 +26,48 @@ function createPlannedBreaker({ circuit, placement }: PlacedCircuit, createId: C
   });
 }
 
-/** Adds the planned breakers to `panelId`. An addition that replaces equipment is refused: it would erase the real map. */
+interface AppliedPlan {
+  panelsById: PanelsById;
+  /** The first planned breaker. */
+  path: BreakerPath;
+}
+
+/** Adds the planned breakers to `panelId`. A plan that replaces equipment is refused: it would erase the real map. */
 export function insertPlan(
   panelsById: PanelsById,
   panelId: string,
   addition: Addition,
   createId: CreateId,
-): PanelsById {
-  if (addition.replacedLoadKeys.length > 0)
+): AppliedPlan {
+  if (addition.replacedLoadKeys.length > 0) {
     throw new RefusedEditError('A plan that replaces equipment goes into a copy.');
-  const placedCircuits = placeCircuits(requirePanel(panelsById, panelId), addition.circuits);
-  if (!placedCircuits) throw new RefusedEditError('This panel doesn’t have the free slots for it.');
-  return placedCircuits.reduce(
-    (result, placed) => insertBreaker(result, panelId, createPlannedBreaker(placed, createId)),
-    panelsById,
-  );
+  }
+  const placedCircuits = placeCircuits(requirePanel(panelsById, panelId), addition.circuits) ?? [];
+  const breakers = placedCircuits.map((placedCircuit) => createPlannedBreaker(placedCircuit, createId));
+  if (!breakers[0]) throw new RefusedEditError('This panel doesn’t have the free slots for it.');
+  return {
+    panelsById: breakers.reduce((result, breaker) => insertBreaker(result, panelId, breaker), panelsById),
+    path: { panelId, breakerId: breakers[0].id },
+  };
 }
 
-/** Returns a copy of the whole home with the plan applied, and the id of the copy of `panelId`. */
-export function copyHomeWithPlan(
+/** Copies the whole home without the replaced equipment, and adds the planned breakers to the copy of `panelId`. */
+export function insertPlanIntoCopy(
   panelsById: PanelsById,
   panelId: string,
   addition: Addition,
   createId: CreateId,
-): { copies: Panel[]; copiedPanelId: string | undefined } {
+): AppliedPlan {
   const review = reviewHome(requirePanel(panelsById, panelId), panelsById);
   // A topic that only a replaced load answered stays answered.
-  const answeredLoadTypes = loadTypeSchema.options.filter((loadType) => !review.unansweredLoadTypes.includes(loadType));
+  const answeredLoadTypes = [...new Set([...review.answers.answeredLoadTypes, ...review.foundLoadTypes])];
+  const sourcePanels = updateHomeAnswers(removeLoads(panelsById, listReplacedLoads(review, addition)), review.panelId, {
+    answeredLoadTypes,
+  });
 
-  let plannedPanels = removeLoads(panelsById, listReplacedLoads(review, addition));
-  plannedPanels = updateHomeAnswers(plannedPanels, review.panelId, { answeredLoadTypes });
-  plannedPanels = insertPlan(plannedPanels, panelId, { ...addition, replacedLoadKeys: [] }, createId);
-
-  const topLevelPanel = requirePanel(plannedPanels, review.panelId);
-  const copies = copyPanelTree(topLevelPanel, plannedPanels, createId);
-  const panelIndex = listPanelTree(topLevelPanel, plannedPanels).findIndex((panel) => panel.id === panelId);
-  return { copies, copiedPanelId: copies[panelIndex]?.id };
+  const topLevelPanel = requirePanel(sourcePanels, review.panelId);
+  const copies = copyPanelTree(topLevelPanel, sourcePanels, createId);
+  const copy = copies[listPanelTree(topLevelPanel, sourcePanels).findIndex((panel) => panel.id === panelId)];
+  if (!copy) throw new Error(`panelId ${panelId} is not in the tree of its top-level panel`);
+  return insertPlan(insertPanels(panelsById, copies), copy.id, { ...addition, replacedLoadKeys: [] }, createId);
 }

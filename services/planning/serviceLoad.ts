@@ -12,7 +12,7 @@ const HEAT_FACTOR_PCT = 65;
 const MULTIPLE_HEATER_FACTOR_PCT = 40;
 const MULTIPLE_HEATER_COUNT = 4;
 
-const APPLIANCE_CATEGORIES: LoadCategory[] = ['appliance', 'cooking', 'dryer', 'waterHeater'];
+const APPLIANCE_CATEGORIES: LoadCategory[] = ['appliance', 'continuousAppliance', 'cooking', 'dryer', 'waterHeater'];
 const RESISTANCE_CATEGORIES: LoadCategory[] = ['centralResistanceHeat', 'roomResistanceHeat'];
 const HEATING_CATEGORIES: LoadCategory[] = [...RESISTANCE_CATEGORIES, 'supplementalHeat', 'furnaceBlower'];
 const HVAC_CATEGORIES: LoadCategory[] = [...HEATING_CATEGORIES, 'heatPump', 'cooling'];

@@ -5,7 +5,7 @@ import { COMMON_MAIN_RATINGS, OTHER_MAIN_RATINGS } from '../panel/sizes';
 export const MIN_FLOOR_AREA_SQ_FT = 100;
 export const MAX_FLOOR_AREA_SQ_FT = 20_000;
 
-/** `cooking`, `dryer` and `waterHeater` are appliances that the review asks about. `baseLoad` adds nothing. */
+/** `cooking`, `dryer`, `waterHeater` and `continuousAppliance` count as `appliance`. `baseLoad` adds nothing. */
 export const loadCategorySchema = z.enum([
   'cooking',
   'dryer',
@@ -18,6 +18,7 @@ export const loadCategorySchema = z.enum([
   'furnaceBlower',
   'evse',
   'appliance',
+  'continuousAppliance',
   'baseLoad',
 ]);
 

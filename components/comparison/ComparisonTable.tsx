@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { PanelComparison } from '@/services/comparison/panelComparison';
+import { AppText } from '../common/AppText';
+import { ListGroup } from '../common/ListGroup';
+import { Section } from '../common/Section';
+import { PanelThumbnail } from '../enclosure/PanelThumbnail';
+import { SPACING } from '../theme/metrics';
+
+/** Figures that differ are bold, and equal ones are muted. */
+export function ComparisonTable({ comparison: { summaries, figures } }: { comparison: PanelComparison }): ReactElement {
+  return (
+    <Section hint="The service load is the whole home’s calculated amps. It is known once “About your home” is answered, under “Will it fit?”.">
+      <ListGroup>
+        <View style={styles.row}>
+          <View style={styles.cell} />
+          {summaries.map(({ name, layout }, index) => (
+            <View key={index} style={[styles.cell, styles.heading]}>
+              <PanelThumbnail layout={layout} width={48} height={70} />
+              <AppText variant="captionStrong" isCentered style={styles.name}>
+                {name}
+              </AppText>
+            </View>
+          ))}
+        </View>
+        {figures.map(({ label, first, second }) => (
+          <View
+            key={label}
+            accessible
+            aria-label={`${label}: ${first}, ${first === second ? 'the same in both' : `then ${second}`}`}
+            style={[styles.row, styles.figureRow]}
+          >
+            <AppText variant="caption" color="textMuted" style={styles.cell}>
+              {label}
+            </AppText>
+            {[first, second].map((figure, index) => (
+              <AppText
+                key={index}
+                variant={first === second ? 'body' : 'bodyStrong'}
+                color={first === second ? 'textMuted' : 'text'}
+                isCentered
+                style={styles.cell}
+              >
+                {figure}
+              </AppText>
+            ))}
+          </View>
+        ))}
+      </ListGroup>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.xs, paddingHorizontal: 14, paddingVertical: 10 },
+  figureRow: { alignItems: 'center' },
+  cell: { flex: 1 },
+  heading: { alignItems: 'center', gap: SPACING.sm, paddingTop: SPACING.xs },
+  name: { alignSelf: 'stretch' },
+});

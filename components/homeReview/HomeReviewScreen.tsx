@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useScreenNavigation } from '@/hooks/useScreenNavigation';
+import type { HomeReview } from '@/services/planning/homeReview';
+import { listMissingAnswers } from '@/services/planning/missingAnswers';
+import { Button } from '../common/Button';
+import { Callout } from '../common/Callout';
+import { IconLabel } from '../common/IconLabel';
+import { GroupedList } from '../screen/GroupedList';
+import { Screen, ScreenFooter } from '../screen/Screen';
+import { ScreenHeader } from '../screen/ScreenHeader';
+import { UnidentifiedBreakerRow, UnreadableFeederRow } from './BreakerQuestionRows';
+import { AddEquipmentRow, AnswerRow, HomeDetailsRow, LoadRow } from './ReviewRows';
+import { listReviewGroups, type ReviewRow } from './reviewGroups';
+
+function renderReviewRow(row: ReviewRow, review: HomeReview): ReactElement {
+  switch (row.kind) {
+    case 'homeDetails':
+      return <HomeDetailsRow review={review} />;
+    case 'load':
+      return <LoadRow panelId={review.panelId} load={row.load} />;
+    case 'unidentifiedBreaker':
+      return <UnidentifiedBreakerRow breaker={row.breaker} />;
+    case 'unreadableFeeder':
+      return <UnreadableFeederRow breaker={row.breaker} />;
+    case 'addEquipment':
+      return <AddEquipmentRow panelId={review.panelId} loadType={row.loadType} />;
+    case 'answer':
+      return <AnswerRow review={review} loadType={row.loadType} />;
+  }
+}
+
+/** Each answer is saved as it is given. */
+export function HomeReviewScreen({ review }: { review: HomeReview }): ReactElement {
+  const { goBack } = useScreenNavigation();
+  const [nextMissingAnswer] = listMissingAnswers(review);
+  return (
+    <Screen
+      header={<ScreenHeader title="About your home" />}
+      footer={
+        <ScreenFooter>
+          {nextMissingAnswer !== undefined && (
+            <IconLabel icon="circle-outline" label={`Still missing: ${nextMissingAnswer}`} />
+          )}
+          <Button
+            label={nextMissingAnswer ? 'Finish later' : 'Done'}
+            variant={nextMissingAnswer ? 'tonal' : 'primary'}
+            onPress={goBack}
+          />
+        </ScreenFooter>
+      }
+    >
+      <GroupedList
+        groups={listReviewGroups(review)}
+        getRowKey={(row) => row.key}
+        renderRow={(row) => renderReviewRow(row, review)}
+        ListHeaderComponent={
+          <Callout message="Check the large equipment found on your panels. Lights, portable devices, the refrigerator and the washer are already allowed for." />
+        }
+      />
+    </Screen>
+  );
+}
