@@ -1,4 +1,3 @@
-import { insertPanels } from '@/services/panel/panelEdits';
 import { type BreakerPath, patchBreaker } from '@/services/panel/records';
 import type { Addition } from '@/services/planning/addition';
 import type { UnmappedLoadPath } from '@/services/planning/homeReview';

@@ -39,7 +39,7 @@ export function HomeReviewScreen({ review }: { review: HomeReview }): ReactEleme
       footer={
         <ScreenFooter>
           {nextMissingAnswer !== undefined && (
-            <IconLabel icon="circle-outline" label={`Still missing: ${nextMissingAnswer}`} />
+            <IconLabel icon="help-circle-outline" label={`Still missing: ${nextMissingAnswer}`} />
           )}
           <Button
             label={nextMissingAnswer ? 'Finish later' : 'Done'}

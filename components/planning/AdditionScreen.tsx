@@ -20,6 +20,7 @@ import { Screen, ScreenFooter } from '../screen/Screen';
 import { ScreenHeader } from '../screen/ScreenHeader';
 import { SPACING } from '../theme/metrics';
 import { AdditionFields } from './AdditionFields';
+import { AdditionIntroduction } from './AdditionIntroduction';
 
 interface AdditionScreenProps {
   panelId: string;
@@ -74,6 +75,7 @@ export function AdditionScreen({ panelId, kind, loads }: AdditionScreenProps): R
         isKeyboardAware
         ListHeaderComponent={
           <View style={styles.fields}>
+            <AdditionIntroduction kind={kind} />
             <AdditionFields draft={draft} onChange={changeDraft} />
             {loads.length > 0 && (
               <SwitchField

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Plan } from '@/services/planning/plan';
+import { listPanelRequirements } from '@/services/planning/planRequirements';
 import { describeAddition, describeVerdict } from '@/services/planning/verdictText';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
+import { IconLabel } from '../common/IconLabel';
 import { SPACING } from '../theme/metrics';
 import { ServiceGauge } from './ServiceGauge';
 
@@ -17,7 +19,7 @@ function MissingAnswerList({ missingAnswers }: Pick<Plan, 'missingAnswers'>): Re
       </AppText>
       {missingAnswers.map((text) => (
         <View key={text} style={styles.row}>
-          <Icon name="circle-outline" color="textMuted" size={20} />
+          <Icon name="help-circle-outline" color="textMuted" size={20} />
           <AppText style={styles.grow}>{text}</AppText>
         </View>
       ))}
@@ -27,6 +29,7 @@ function MissingAnswerList({ missingAnswers }: Pick<Plan, 'missingAnswers'>): Re
 
 export function VerdictCard({ plan }: { plan: Plan }): ReactElement {
   const { tone, label, headline } = describeVerdict(plan);
+  const unmetRequirements = listPanelRequirements(plan).filter(({ isMet }) => !isMet);
   return (
     <Card>
       <View style={styles.row}>
@@ -45,6 +48,9 @@ export function VerdictCard({ plan }: { plan: Plan }): ReactElement {
       ) : (
         <MissingAnswerList missingAnswers={plan.missingAnswers} />
       )}
+      {unmetRequirements.map(({ title, detail }) => (
+        <IconLabel key={title} icon="alert" color="red" label={detail} />
+      ))}
     </Card>
   );
 }

@@ -1,14 +1,16 @@
 import { useIsFocused } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useActions, useAppSelector } from '@/hooks/useAppStore';
 import type { Notice } from '@/store/appState';
 import { CONTROL_HEIGHT, MIN_TOUCH_SIZE, RADIUS, SPACING, TEXT_STYLES } from '../theme/metrics';
+import { createStylesHook } from '../theme/useTheme';
 
 const NOTICE_DURATION_MS = 8000;
 
 function NoticeSnackbar({ notice }: { notice: Notice }): ReactElement {
+  const styles = useStyles();
   const { dismissNotice } = useActions();
   const { id, channel, message } = notice;
   const action = notice.action ?? { label: 'Dismiss', onPress: () => dismissNotice(id) };
@@ -39,8 +41,14 @@ export function NoticeOutlet(): ReactElement[] | null {
   return isFocused ? notices.map((notice) => <NoticeSnackbar key={notice.id} notice={notice} />) : null;
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook((colors) => ({
   wrapper: { position: 'relative', paddingBottom: 0, paddingHorizontal: SPACING.sm },
-  snackbar: { minHeight: CONTROL_HEIGHT, marginTop: 0, borderRadius: RADIUS.control },
+  snackbar: {
+    minHeight: CONTROL_HEIGHT,
+    marginTop: 0,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderColor: colors.textMuted,
+  },
   action: { minHeight: MIN_TOUCH_SIZE },
-});
+}));

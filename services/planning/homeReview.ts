@@ -138,7 +138,7 @@ export function describeReviewedLoad({ name, category, va, breakerRating, isPlan
     isPlanned && 'Planned',
     categoryLabel !== name && categoryLabel,
     formatWatts(va),
-    breakerRating === null ? 'Not on your map' : `${breakerRating} A breaker`,
+    breakerRating === null ? 'Not on your map' : `${breakerRating}\u00A0A\u00A0breaker`,
   ];
   return parts.filter(Boolean).join(' · ');
 }

@@ -56,18 +56,19 @@ function describeSpace({ space, replacedNames }: Plan): Requirement {
     };
   }
   if (freeSlotCount === 0) return { ...requirement, detail: 'The panel is full' };
-  if (freeSlotCount < requiredSlotCount) return { ...requirement, detail: `The panel has only ${freeSlotCount}` };
+  const freeSlots = formatCount(freeSlotCount, 'free slot');
+  if (freeSlotCount < requiredSlotCount) return { ...requirement, detail: `The panel has only ${freeSlots}` };
   return {
     ...requirement,
-    detail: `The panel has ${freeSlotCount}, but a double-pole breaker needs one directly above another`,
+    detail: `The panel has ${freeSlots}, but a double-pole breaker needs one directly above another`,
   };
 }
 
 function describeFeeder({ panelName, amps, limitAmps, isPassing }: FeederCheck): Requirement {
   return {
     kind: 'feeder',
-    title: `Enough supply to ${panelName}`,
-    detail: `${amps} A of ${limitAmps} A with everything on`,
+    title: 'Enough supply to the subpanel',
+    detail: `${panelName} would draw ${amps} A of its ${limitAmps} A with everything on`,
     isMet: isPassing,
   };
 }

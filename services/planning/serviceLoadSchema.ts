@@ -1,9 +1,7 @@
 import { z } from 'zod';
 import { MAX_DEVICE_WATTS, MAX_NAME_LENGTH } from '../panel/limits';
 import { COMMON_MAIN_RATINGS, OTHER_MAIN_RATINGS } from '../panel/sizes';
-
-export const MIN_FLOOR_AREA_SQ_FT = 100;
-export const MAX_FLOOR_AREA_SQ_FT = 20_000;
+import { MAX_FLOOR_AREA_SQ_FT, MIN_FLOOR_AREA_SQ_FT } from './floorArea';
 
 /** `cooking`, `dryer`, `waterHeater` and `continuousAppliance` count as `appliance`. `baseLoad` adds nothing. */
 export const loadCategorySchema = z.enum([
