@@ -16,7 +16,10 @@ function getTemporaryFile(panelId: string): File {
   return new File(getPanelDirectory(), `${panelId}.json.tmp`);
 }
 
-function isCompleteJson(text: string): boolean {
+function isCompleteFile(file: File): boolean {
+  if (!file.exists) return false;
+  // A partial write can end inside a UTF-8 sequence. On iOS, `textSync` would then throw as it does for a failed read.
+  const text = new TextDecoder().decode(file.bytesSync());
   try {
     JSON.parse(text);
     return true;
@@ -25,14 +28,21 @@ function isCompleteJson(text: string): boolean {
   }
 }
 
-/** An overwriting move deletes its destination first. If it stops there, the temporary file is the only copy. */
+/**
+ * Returns whether the temporary file is the only complete copy. An interrupted move leaves the main file missing, or
+ * partial on Android, which copies the source when it cannot rename it.
+ */
 function hasInterruptedMove(panelId: string): boolean {
   const temporaryFile = getTemporaryFile(panelId);
-  return !getMainFile(panelId).exists && temporaryFile.exists && isCompleteJson(temporaryFile.textSync());
+  return temporaryFile.exists && !isCompleteFile(getMainFile(panelId)) && isCompleteFile(temporaryFile);
+}
+
+function replaceMainFile(panelId: string): void {
+  getTemporaryFile(panelId).moveSync(getMainFile(panelId), { overwrite: true });
 }
 
 function promoteTemporaryFile(panelId: string): void {
-  if (hasInterruptedMove(panelId)) getTemporaryFile(panelId).moveSync(getMainFile(panelId));
+  if (hasInterruptedMove(panelId)) replaceMainFile(panelId);
 }
 
 /** Completes an interrupted save, and returns whether `panelId` has a file to read. */
@@ -56,20 +66,21 @@ export const filePanelStore: PanelStore = {
   },
 
   read(panelId) {
-    const mainFile = getMainFile(panelId);
-    return (mainFile.exists ? mainFile : getTemporaryFile(panelId)).textSync();
+    return (hasInterruptedMove(panelId) ? getTemporaryFile(panelId) : getMainFile(panelId)).textSync();
   },
 
   write(panelId, text) {
     getPanelDirectory().create({ idempotent: true });
     promoteTemporaryFile(panelId);
     getTemporaryFile(panelId).write(text);
-    getTemporaryFile(panelId).moveSync(getMainFile(panelId), { overwrite: true });
+    replaceMainFile(panelId);
   },
 
   remove(panelId) {
-    // The temporary file goes first: left alone, it would be promoted at the next launch.
-    for (const file of [getTemporaryFile(panelId), getMainFile(panelId)]) {
+    const mainFile = getMainFile(panelId);
+    const temporaryFile = getTemporaryFile(panelId);
+    // The file that `read` uses goes last, so a failure in between exposes no stale or partial copy.
+    for (const file of hasInterruptedMove(panelId) ? [mainFile, temporaryFile] : [temporaryFile, mainFile]) {
       if (file.exists) file.delete();
     }
   },
