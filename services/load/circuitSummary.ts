@@ -1,7 +1,7 @@
 import { formatLocation, formatSlots, getCircuitName } from '../panel/breakerLabels';
 import type { Panel, PanelsById } from '../panel/panelSchema';
 import { type BreakerPath, type Circuit, getBreakerPath } from '../panel/records';
-import { listTreeCircuits } from '../panel/subpanels';
+import { listSuppliedPanels, listTreeCircuits } from '../panel/subpanels';
 import { calculateCircuitLoad, getDisplayStatus } from './circuitLoad';
 import type { DisplayStatus, LoadStatus } from './loadStatus';
 
@@ -28,9 +28,11 @@ export function summarizeCircuit(circuit: Circuit, currentPanelId: string, panel
   };
 }
 
-/** Returns the circuits of `panel` and its subpanels that have `status`. */
+/** Returns the circuits of `panel` and its subpanels that have `status`, except behind a switched-off feeder. */
 export function listCircuitsWithStatus(panel: Panel, panelsById: PanelsById, status: LoadStatus): Circuit[] {
+  const suppliedPanels = listSuppliedPanels(panel, panelsById);
   return listTreeCircuits(panel, panelsById).filter(
-    ({ breaker }) => calculateCircuitLoad(breaker, panelsById).status === status,
+    (circuit) =>
+      suppliedPanels.includes(circuit.panel) && calculateCircuitLoad(circuit.breaker, panelsById).status === status,
   );
 }

@@ -1,5 +1,5 @@
 import type { Panel, PanelsById } from '../panel/panelSchema';
-import { listPanelTree } from '../panel/subpanels';
+import { listSuppliedPanels } from '../panel/subpanels';
 import { calculateCircuitLoad } from './circuitLoad';
 import { calculateLegReading, calculatePanelLegLoad } from './legLoad';
 import { getWorstStatus, type LoadStatus } from './loadStatus';
@@ -15,7 +15,7 @@ export interface PanelLoad {
   leg2Amps: number;
   leg2Pct: number;
   leg2Status: LoadStatus;
-  /** The circuit counts include the circuits of subpanels. */
+  /** The circuit counts include the circuits of subpanels whose feeders are on. */
   redCircuitCount: number;
   yellowCircuitCount: number;
   /** The worst status among the circuits, the main and both legs. */
@@ -29,7 +29,7 @@ export function calculatePanelLoad(panel: Panel, panelsById: PanelsById): PanelL
   const main = calculateLegReading(totalWatts / 2, panel.mainRating, isIncomplete);
   const leg1 = calculateLegReading(leg1Watts, panel.mainRating, isIncomplete);
   const leg2 = calculateLegReading(leg2Watts, panel.mainRating, isIncomplete);
-  const circuitStatuses = listPanelTree(panel, panelsById).flatMap(({ breakers }) =>
+  const circuitStatuses = listSuppliedPanels(panel, panelsById).flatMap(({ breakers }) =>
     breakers.map((breaker) => calculateCircuitLoad(breaker, panelsById).status),
   );
   return {

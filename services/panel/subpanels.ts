@@ -48,6 +48,14 @@ export function listPanelTree(panel: Panel, panelsById: PanelsById): Panel[] {
   return [panel, ...subpanels.flatMap((subpanel) => listPanelTree(subpanel, panelsById))];
 }
 
+/** Returns the part of `listPanelTree` that no switched-off feeder separates from `panel`. */
+export function listSuppliedPanels(panel: Panel, panelsById: PanelsById): Panel[] {
+  const subpanels = panel.breakers
+    .filter((breaker) => breaker.switchOn)
+    .flatMap((breaker) => findSubpanel(breaker, panelsById) ?? []);
+  return [panel, ...subpanels.flatMap((subpanel) => listSuppliedPanels(subpanel, panelsById))];
+}
+
 /** Returns every panel: the most recently edited home first, each followed by its subpanels. */
 export function listPanelsByHome(panelsById: PanelsById): Panel[] {
   const topLevelPanels = sortNewestFirst(Object.values(panelsById)).map((panel) =>
