@@ -83,6 +83,7 @@ export function saveBreakerDraft(
 ): PanelsById {
   const original = breakerId === undefined ? undefined : requireBreaker(panelsById, { panelId, breakerId });
   const { subpanelId, newPanel } = resolveSubpanel(draft, createId);
+  const hasLoad = subpanelId !== null || (original !== undefined && original.devices.length > 0);
   const breakers = listDraftPlacements(draft).map((placement, index) =>
     createBreaker({
       ...original,
@@ -91,7 +92,7 @@ export function saveBreakerDraft(
       label: normalizeText(draft.label),
       rating: draft.rating,
       protectionType: draft.protectionType,
-      isSpare: draft.isSpare && subpanelId === null,
+      isSpare: draft.isSpare && !hasLoad,
       subpanelId,
     }),
   );
