@@ -28,10 +28,16 @@ export function startAutosave(stateStore: StateStore, panelStore: PanelStore, no
     }
   }
 
+  /** Deleted panels come first, because removing their files frees storage for the writes. */
+  function listUnsavedPanelIds(): string[] {
+    const { panelsById } = stateStore.getState();
+    return [...unsavedPanelIds].sort((first, second) => Number(first in panelsById) - Number(second in panelsById));
+  }
+
   function flushChanges(): void {
     clearTimeout(saveTimer);
     saveTimer = undefined;
-    for (const panelId of unsavedPanelIds) {
+    for (const panelId of listUnsavedPanelIds()) {
       if (savePanel(panelId)) unsavedPanelIds.delete(panelId);
     }
     if (unsavedPanelIds.size > 0) {

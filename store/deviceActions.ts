@@ -13,6 +13,7 @@ import {
   type DevicePath,
   findBreaker,
   findDevice,
+  patchBreaker,
   patchDevice,
   requireBreaker,
   requireDevice,
@@ -61,7 +62,12 @@ export function createDeviceActions(context: EditContext): DeviceActions {
       return applyUndoableEdit({
         message: `${device.name} moved to slot ${formatSlots(destinationBreaker)}`,
         edit: (panels) => moveDevice(panels, source, destination),
-        inverseEdit: (panels) => moveDevice(panels, { ...destination, deviceId: device.id }, source, sourceIndex),
+        inverseEdit(panels) {
+          const restoredPanels = moveDevice(panels, { ...destination, deviceId: device.id }, source, sourceIndex);
+          const isSpare =
+            destinationBreaker.isSpare && requireBreaker(restoredPanels, destination).devices.length === 0;
+          return isSpare ? patchBreaker(restoredPanels, destination, { isSpare }) : restoredPanels;
+        },
       });
     },
 

@@ -52,7 +52,11 @@ export function createEditContext(stateStore: StateStore, notices: NoticeActions
     applyUndoableEdit({ message, edit, inverseEdit }) {
       if (!applyEdit(edit)) return false;
       const noticeId = notices.showNotice(message, { action: { label: 'Undo', onPress: undoEdit } });
+      let isUndone = false;
       function undoEdit(): void {
+        // The second press of a double tap can arrive before the notice is hidden.
+        if (isUndone) return;
+        isUndone = true;
         notices.dismissNotice(noticeId);
         applyEdit(inverseEdit);
       }
