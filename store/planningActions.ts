@@ -1,4 +1,5 @@
-import { type BreakerPath, patchBreaker } from '@/services/panel/records';
+import { markBreakerSpare } from '@/services/panel/breakerEdits';
+import type { BreakerPath } from '@/services/panel/records';
 import type { Addition } from '@/services/planning/addition';
 import type { UnmappedLoadPath } from '@/services/planning/homeReview';
 import { insertPlan, insertPlanIntoCopy } from '@/services/planning/planEdits';
@@ -25,7 +26,7 @@ export function createPlanningActions({ applyEdit, createId }: EditContext): Pla
     updateHomeAnswers: (panelId, patch) => applyEdit((panels) => updateHomeAnswers(panels, panelId, patch)),
     saveEquipment: (target, equipment) => applyEdit((panels) => saveEquipment(panels, target, equipment, createId)),
     deleteUnmappedLoad: (path) => applyEdit((panels) => removeUnmappedLoad(panels, path)),
-    markBreakerSpare: (path) => applyEdit((panels) => patchBreaker(panels, path, { isSpare: true })),
+    markBreakerSpare: (path) => applyEdit((panels) => markBreakerSpare(panels, path)),
 
     addPlan(panelId, addition, destination) {
       const applyPlan = destination === 'copy' ? insertPlanIntoCopy : insertPlan;

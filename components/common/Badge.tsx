@@ -37,6 +37,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexShrink: 1,
     alignItems: 'center',
+    justifyContent: 'center',
     gap: 5,
     paddingVertical: SPACING.xs,
     paddingHorizontal: 10,

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button as PaperButton } from 'react-native-paper';
 import type { ColorName } from '../theme/colors';
-import { CONTROL_HEIGHT, MAX_CHROME_FONT_SCALE, RADIUS, TEXT_STYLES } from '../theme/metrics';
+import { CONTROL_HEIGHT, MAX_CHROME_FONT_SCALE, RADIUS, SPACING, TEXT_STYLES } from '../theme/metrics';
 import { useColors } from '../theme/useTheme';
 import { Icon, type IconName } from './Icon';
 
@@ -47,7 +47,7 @@ export function Button({
       maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
       style={styles.button}
       contentStyle={styles.content}
-      labelStyle={TEXT_STYLES.button}
+      labelStyle={[TEXT_STYLES.button, !icon && !isLoading && styles.plainLabel]}
     >
       {label}
     </PaperButton>
@@ -56,5 +56,7 @@ export function Button({
 
 const styles = StyleSheet.create({
   button: { borderRadius: RADIUS.button },
+  // Paper's default margins would truncate the label of a half-width button.
+  plainLabel: { marginHorizontal: SPACING.sm },
   content: { minHeight: CONTROL_HEIGHT },
 });

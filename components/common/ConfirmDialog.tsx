@@ -53,6 +53,8 @@ const useStyles = createStylesHook((colors) => ({
     marginHorizontal: 0,
     borderRadius: RADIUS.sheet,
     backgroundColor: colors.surface,
+    borderWidth: 1,
+    borderColor: colors.border,
   },
   content: { gap: SPACING.sm, paddingHorizontal: 20, paddingBottom: 20 },
   message: { marginBottom: SPACING.md },

@@ -25,12 +25,13 @@ export function EmptyState({ illustration, title, message, children }: EmptyStat
           {message}
         </AppText>
       </View>
-      {children}
+      {children && <View style={styles.action}>{children}</View>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 20, paddingVertical: SPACING.xl },
+  action: { minWidth: 180 },
   texts: { width: '100%', maxWidth: 330, gap: SPACING.sm },
 });

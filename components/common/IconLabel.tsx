@@ -15,7 +15,9 @@ interface IconLabelProps {
 export function IconLabel({ icon, label, color = 'textMuted' }: IconLabelProps): ReactElement {
   return (
     <View style={styles.row}>
-      <Icon name={icon} color={color} size={14} />
+      <View style={styles.icon}>
+        <Icon name={icon} color={color} size={14} />
+      </View>
       <AppText variant="caption" color={color} style={styles.label}>
         {label}
       </AppText>
@@ -24,6 +26,7 @@ export function IconLabel({ icon, label, color = 'textMuted' }: IconLabelProps):
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  row: { flexDirection: 'row', gap: SPACING.xs },
+  icon: { paddingTop: 2 },
   label: { flexShrink: 1 },
 });

@@ -13,7 +13,7 @@ export function ComparisonTable({ comparison: { summaries, figures } }: { compar
     <Section hint="The service load is the whole home’s calculated amps. It is known once “About your home” is answered, under “Will it fit?”.">
       <ListGroup>
         <View style={styles.row}>
-          <View style={styles.cell} />
+          <View style={styles.labelCell} />
           {summaries.map(({ name, layout }, index) => (
             <View key={index} style={[styles.cell, styles.heading]}>
               <PanelThumbnail layout={layout} width={48} height={70} />
@@ -30,7 +30,7 @@ export function ComparisonTable({ comparison: { summaries, figures } }: { compar
             aria-label={`${label}: ${first}, ${first === second ? 'the same in both' : `then ${second}`}`}
             style={[styles.row, styles.figureRow]}
           >
-            <AppText variant="caption" color="textMuted" style={styles.cell}>
+            <AppText variant="caption" color="textMuted" style={styles.labelCell}>
               {label}
             </AppText>
             {[first, second].map((figure, index) => (
@@ -54,7 +54,8 @@ export function ComparisonTable({ comparison: { summaries, figures } }: { compar
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.xs, paddingHorizontal: 14, paddingVertical: 10 },
   figureRow: { alignItems: 'center' },
-  cell: { flex: 1 },
+  labelCell: { flex: 2 },
+  cell: { flex: 3 },
   heading: { alignItems: 'center', gap: SPACING.sm, paddingTop: SPACING.xs },
   name: { alignSelf: 'stretch' },
 });

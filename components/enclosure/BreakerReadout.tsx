@@ -7,6 +7,9 @@ import { LoadBar } from '../load/LoadBar';
 import { STATUS_APPEARANCE } from '../load/statusAppearance';
 import { EnclosureText } from './EnclosureText';
 
+/** From here on, the figure needs the width of the volts too. */
+const THREE_DIGIT_AMPS = 100;
+
 interface BreakerReadoutProps {
   breaker: Breaker;
   load: CircuitLoad;
@@ -26,9 +29,11 @@ export function BreakerReadout({ breaker, load, isStacked }: BreakerReadoutProps
           </EnclosureText>
           {(status === 'red' || status === 'yellow') && <Icon name={icon} color={color} size={12} />}
         </View>
-        <EnclosureText color="textMuted" style={styles.volts}>
-          {breaker.voltage} V
-        </EnclosureText>
+        {load.circuitAmps < THREE_DIGIT_AMPS && (
+          <EnclosureText color="textMuted" style={styles.volts}>
+            {breaker.voltage} V
+          </EnclosureText>
+        )}
       </View>
       <LoadBar loadPct={load.loadPct} status={status} />
     </>

@@ -37,23 +37,21 @@ export function PanelThumbnail({ layout, width, height }: PanelThumbnailProps): 
       <Material gradient="thumbnail" shadow="enclosure" borderRadius={width * 0.16} />
       <View style={[styles.main, tileStyle, { top: padding, height: mainHeight }]} />
       {tiles.flatMap((tile) =>
-        geometry
-          .getFrames(tile)
-          .map((frame) => (
-            <View
-              key={`${tile.slot}:${frame.top}`}
-              style={[
-                styles.tile,
-                tileStyle,
-                {
-                  top: gridTop + frame.top,
-                  height: frame.height,
-                  [getSide(tile.slot)]: padding,
-                  backgroundColor: getTileColor(tile),
-                },
-              ]}
-            />
-          )),
+        geometry.getFrames(tile).map((frame) => (
+          <View
+            key={`${tile.slot}:${frame.top}`}
+            style={[
+              styles.tile,
+              tileStyle,
+              {
+                top: gridTop + frame.top,
+                height: frame.height,
+                [getSide(tile.slot)]: padding,
+                backgroundColor: getTileColor(tile),
+              },
+            ]}
+          />
+        )),
       )}
     </View>
   );

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Button } from '../common/Button';
-import { ButtonRow } from '../common/ButtonRow';
+import { Grid } from './Grid';
 
 interface MoveAndDeleteButtonsProps {
   isDirty: boolean;
@@ -13,7 +13,7 @@ interface MoveAndDeleteButtonsProps {
 /** The footer of the breaker editor and of the device editor. */
 export function MoveAndDeleteButtons({ isDirty, canSave, onMove, onDelete }: MoveAndDeleteButtonsProps): ReactElement {
   return (
-    <ButtonRow>
+    <Grid columnCount={2}>
       <Button
         label={isDirty ? 'Save and move' : 'Move'}
         icon={isDirty ? undefined : 'swap-horizontal'}
@@ -22,6 +22,6 @@ export function MoveAndDeleteButtons({ isDirty, canSave, onMove, onDelete }: Mov
         onPress={onMove}
       />
       <Button label="Delete" icon="trash-can-outline" variant="destructive" onPress={onDelete} />
-    </ButtonRow>
+    </Grid>
   );
 }

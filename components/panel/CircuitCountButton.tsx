@@ -39,4 +39,5 @@ export function CircuitCountButton({ panelId, status, circuitCount }: CircuitCou
   );
 }
 
-const styles = StyleSheet.create({ button: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' } });
+// The minimum width holds any single digit, so that a changing count does not move the button beside it.
+const styles = StyleSheet.create({ button: { minWidth: 50, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' } });

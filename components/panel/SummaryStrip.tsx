@@ -3,18 +3,26 @@ import { View } from 'react-native';
 import { usePanelLoad } from '@/hooks/usePanel';
 import { formatAmps, formatWatts } from '@/services/text/formatting';
 import { AppText } from '../common/AppText';
-import { MAX_CHROME_FONT_SCALE, RADIUS, SPACING } from '../theme/metrics';
+import { MAX_CHROME_FONT_SCALE, RADIUS, SPACING, TEXT_STYLES, type TextVariant } from '../theme/metrics';
 import { useContentSize } from '../theme/useContentSize';
 import { createStylesHook } from '../theme/useTheme';
 import { CircuitCountButton } from './CircuitCountButton';
 
-function SummaryFigure({ value, caption }: { value: string; caption: string }): ReactElement {
+const SIX_DIGIT_WATTS = 100_000;
+
+interface SummaryFigureProps {
+  value: string;
+  caption: string;
+  variant: TextVariant;
+}
+
+function SummaryFigure({ value, caption, variant }: SummaryFigureProps): ReactElement {
   const styles = useStyles();
-  const { isCompact } = useContentSize();
   return (
     <View accessible aria-label={`${caption}: ${value}`} style={styles.figure}>
       <AppText
-        variant={isCompact ? 'bodyStrong' : 'headline'}
+        variant={variant}
+        style={styles.value}
         isTabular
         numberOfLines={1}
         adjustsFontSizeToFit
@@ -33,11 +41,14 @@ function SummaryFigure({ value, caption }: { value: string; caption: string }): 
 export function SummaryStrip({ panelId }: { panelId: string }): ReactElement | null {
   const styles = useStyles();
   const load = usePanelLoad(panelId);
+  const { isCompact } = useContentSize();
   if (!load) return null;
+  const regularVariant = isCompact ? 'bodyStrong' : 'headline';
+  const variant = load.totalWatts >= SIX_DIGIT_WATTS ? 'tileFigure' : regularVariant;
   return (
     <View style={styles.strip}>
-      <SummaryFigure value={formatWatts(load.totalWatts)} caption="On now" />
-      <SummaryFigure value={formatAmps(load.mainAmps)} caption="Main" />
+      <SummaryFigure value={formatWatts(load.totalWatts)} caption="On now" variant={variant} />
+      <SummaryFigure value={formatAmps(load.mainAmps)} caption="Main" variant={variant} />
       <CircuitCountButton panelId={panelId} status="red" circuitCount={load.redCircuitCount} />
       <CircuitCountButton panelId={panelId} status="yellow" circuitCount={load.yellowCircuitCount} />
     </View>
@@ -50,10 +61,11 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     gap: 6,
     paddingVertical: 6,
-    paddingLeft: SPACING.lg,
-    paddingRight: SPACING.md,
+    paddingLeft: 14,
+    paddingRight: 10,
     borderRadius: RADIUS.button,
     backgroundColor: colors.surface,
   },
+  value: { lineHeight: TEXT_STYLES.headline.lineHeight },
   figure: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -17,17 +17,16 @@ export interface PanelComparison {
 function formatServiceLoad(panel: Panel, panelsById: PanelsById): string {
   const review = reviewHome(panel, panelsById);
   const service = review.panelId === panel.id ? findService(review) : null;
-  return service
-    ? `${calculateServiceCapacity(service, review.loads).highestAmps} of ${service.rating} A`
-    : 'Not known';
+  return service ? `${calculateServiceCapacity(service, review.loads).highestAmps} A` : 'Not known';
 }
 
 function formatFigures(panel: Panel, panelsById: PanelsById): Record<string, string> {
   const load = calculatePanelLoad(panel, panelsById);
   return {
     'Slots used': `${new Set(panel.breakers.flatMap(listSlots)).size} of ${panel.slotCount}`,
+    'Main rating': `${panel.mainRating} A`,
     'Watts on': formatWatts(load.totalWatts),
-    Main: formatAmps(load.mainAmps),
+    'Main load': formatAmps(load.mainAmps),
     'Leg 1': formatAmps(load.leg1Amps),
     'Leg 2': formatAmps(load.leg2Amps),
     'Red circuits': String(load.redCircuitCount),

@@ -3,6 +3,8 @@ import { findPreset } from './presets';
 
 const CONTINUOUS_CATEGORIES: Device['loadCategory'][] = [
   'evse',
+  'waterHeater',
+  'continuousAppliance',
   'supplementalHeat',
   'centralResistanceHeat',
   'roomResistanceHeat',

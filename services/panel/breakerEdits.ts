@@ -1,6 +1,6 @@
 import { type Breaker, breakerSchema, type PanelsById } from './panelSchema';
 import { findPlacementConflict, listPositions, listSlots, omitBreaker, type Placement } from './placement';
-import { type BreakerPath, patchPanel, requirePanel } from './records';
+import { type BreakerPath, patchBreaker, patchPanel, requireBreaker, requirePanel } from './records';
 import { RefusedEditError } from './refusedEditError';
 import { VOLTAGE_BY_POLES } from './sizes';
 import { findLinkConflict, type LinkConflict } from './subpanels';
@@ -29,6 +29,13 @@ export function insertBreaker(panelsById: PanelsById, panelId: string, breaker: 
 
 export function removeBreaker(panelsById: PanelsById, { panelId, breakerId }: BreakerPath): PanelsById {
   return patchPanel(panelsById, panelId, omitBreaker(requirePanel(panelsById, panelId), breakerId));
+}
+
+export function markBreakerSpare(panelsById: PanelsById, path: BreakerPath): PanelsById {
+  const { devices, subpanelId } = requireBreaker(panelsById, path);
+  if (devices.length > 0 || subpanelId !== null)
+    throw new RefusedEditError('A breaker that feeds something can’t be a spare.');
+  return patchBreaker(panelsById, path, { isSpare: true });
 }
 
 /** Ordinary outlets are wired to 15 A and 20 A circuits. */

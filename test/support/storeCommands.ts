@@ -74,7 +74,7 @@ export const STORE_COMMANDS = [
     getArguments: (targets, [targetName, equipment]) => [targets[targetName], equipment],
   },
   { action: 'deleteUnmappedLoad', getArguments: ({ unmappedLoadPath }) => [unmappedLoadPath] },
-  { action: 'markBreakerSpare', getArguments: ({ emptyBreakerPath }) => [emptyBreakerPath] },
+  { action: 'markBreakerSpare', getArguments: ({ breakerPath }) => [breakerPath] },
   {
     action: 'addPlan',
     inputArbitrary: fc.tuple(additionArbitrary, fc.constantFrom('panel', 'copy')),
@@ -99,14 +99,12 @@ export function selectTargets(panelsById, { panelIndex, breakerIndex, deviceInde
   );
   const panelPaths = panels.map(({ id }) => ({ panelId: id }));
   const breakerPaths = circuits.map(({ path }) => path);
-  const emptyBreakerPaths = circuits.filter(({ devices }) => devices.length === 0).map(({ path }) => path);
   const devicePaths = circuits.flatMap(({ path, devices }) => devices.map(({ id }) => ({ ...path, deviceId: id })));
   const { panelId } = selectPath(panelPaths, panelIndex);
   return {
     panelId,
     unmappedLoadPath: { panelId, unmappedIndex: deviceIndex % 3 },
     breakerPath: selectPath(breakerPaths, breakerIndex),
-    emptyBreakerPath: selectPath(emptyBreakerPaths, breakerIndex),
     devicePath: selectPath(devicePaths, deviceIndex),
   };
 }
