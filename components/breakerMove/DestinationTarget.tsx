@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { formatSlots, getCircuitName } from '@/services/panel/breakerLabels';
 import type { BreakerDestination } from '@/services/panel/breakerMoves';
+import type { GridGeometry } from '@/services/panel/gridGeometry';
 import { Touchable } from '../common/Touchable';
 import { EnclosureText } from '../enclosure/EnclosureText';
 import { GridCell } from '../enclosure/GridCell';
-import type { GridGeometry } from '../enclosure/gridGeometry';
 import { TILE_RADIUS } from '../enclosure/useEnclosureMetrics';
 import { SPACING } from '../theme/metrics';
 import { createStylesHook } from '../theme/useTheme';

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { PanelOutline } from '@/hooks/usePanel';
 import { useScreenNavigation } from '@/hooks/useScreenNavigation';
 import { formatSlots } from '@/services/panel/breakerLabels';
+import type { GridGeometry } from '@/services/panel/gridGeometry';
 import { comparePlacements, getSide, type Placement, type Side } from '@/services/panel/placement';
 import type { BreakerPath } from '@/services/panel/records';
 import { listVacancies } from '@/services/panel/vacancies';
@@ -10,7 +11,6 @@ import { getCircuitHref } from '../screen/routes';
 import { BlankCover } from './BlankCover';
 import { BreakerTile } from './BreakerTile';
 import { GridCell } from './GridCell';
-import type { GridGeometry } from './gridGeometry';
 
 interface BreakerColumnProps {
   panel: PanelOutline;

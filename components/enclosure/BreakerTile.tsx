@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import { useActions } from '@/hooks/useAppStore';
 import { useBreaker, useCircuitLoad } from '@/hooks/useCircuit';
+import type { Frame } from '@/services/panel/gridGeometry';
 import type { BreakerPath } from '@/services/panel/records';
 import { BreakerFace } from './BreakerFace';
 import { GridCell } from './GridCell';
-import type { Frame } from './gridGeometry';
 
 interface BreakerTileProps extends BreakerPath, Frame {
   isContinuation: boolean;

@@ -1,8 +1,8 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Frame } from '@/services/panel/gridGeometry';
 import { GRADIENTS, HARDWARE_COLORS } from '../theme/hardware';
-import type { Frame } from './gridGeometry';
 import { RECESS_PADDING } from './useEnclosureMetrics';
 
 /** The length of bus bar that shows between the main breaker and the grid. */

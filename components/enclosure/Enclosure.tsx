@@ -1,13 +1,13 @@
 import { type ReactElement, type ReactNode, useDeferredValue, useRef } from 'react';
 import { type LayoutChangeEvent, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { PanelOutline } from '@/hooks/usePanel';
+import { calculateGridGeometry, type GridGeometry } from '@/services/panel/gridGeometry';
 import type { Placement, Side } from '@/services/panel/placement';
 import { LIST_BOTTOM_PADDING, SPACING } from '../theme/metrics';
 import { BreakerColumn } from './BreakerColumn';
 import { BUS_LEAD_HEIGHT, BusBar } from './BusBar';
 import { MainBreaker } from './MainBreaker';
 import { Recess, SteelPlate } from './SteelPlate';
-import { calculateGridGeometry, type GridGeometry } from './gridGeometry';
 import { useEnclosureMetrics } from './useEnclosureMetrics';
 
 /** The least height that the header, summary, main breaker and tab bar take from the grid. */

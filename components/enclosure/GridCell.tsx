@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Frame } from './gridGeometry';
+import type { Frame } from '@/services/panel/gridGeometry';
 
 interface GridCellProps extends Frame, PropsWithChildren {
   /** Draws the cell above its neighbors, so that they do not cover its glow. */

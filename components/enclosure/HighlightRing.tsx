@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import type { Frame } from '@/services/panel/gridGeometry';
 import { HARDWARE_COLORS, HARDWARE_SHADOWS } from '../theme/hardware';
 import { createStylesHook } from '../theme/useTheme';
 import { GridCell } from './GridCell';
-import type { Frame } from './gridGeometry';
 import { TILE_RADIUS } from './useEnclosureMetrics';
 
 /** Marks the tile that a search result points to. Taps pass through it. */

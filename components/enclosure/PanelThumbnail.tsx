@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { DisplayStatus } from '@/services/load/loadStatus';
+import { calculateGridGeometry } from '@/services/panel/gridGeometry';
 import { getSide, type Placement, type SlotLayout, SLOTS_PER_ROW } from '@/services/panel/placement';
 import { listVacancies } from '@/services/panel/vacancies';
 import { STATUS_APPEARANCE } from '../load/statusAppearance';
 import { COLORS_BY_SCHEME } from '../theme/colors';
 import { HARDWARE_COLORS } from '../theme/hardware';
 import { Material } from './Material';
-import { calculateGridGeometry } from './gridGeometry';
 
 /** A placement without `status` is an empty slot. */
 export type ThumbnailTile = Placement & { status?: DisplayStatus };

@@ -1,6 +1,6 @@
+import type { TileHeights } from '@/services/panel/gridGeometry';
 import { MIN_TOUCH_SIZE, TEXT_STYLES } from '../theme/metrics';
 import { useContentSize } from '../theme/useContentSize';
-import type { TileHeights } from './gridGeometry';
 
 /** Above this scale, a single word no longer fits the width of a tile. */
 export const MAX_ENCLOSURE_FONT_SCALE = 1.5;

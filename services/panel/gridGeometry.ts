@@ -1,4 +1,4 @@
-import { getRowNumber, listSlots, type Placement, type SlotLayout, SLOTS_PER_ROW } from '@/services/panel/placement';
+import { getRowNumber, listSlots, type Placement, type SlotLayout, SLOTS_PER_ROW } from './placement';
 
 /** The vertical extent of a tile in its column. */
 export interface Frame {
