@@ -22,6 +22,39 @@ export function createFakePanelStore(panels = []) {
   };
 }
 
+/** Records each file in `sharedFiles`. Set `isFailing` to make sharing reject. */
+export function createFakeFileSharer() {
+  return {
+    sharedFiles: [],
+    isFailing: false,
+    async shareFile(file) {
+      if (this.isFailing) throw new Error(`share failed for file ${file.name}`);
+      this.sharedFiles.push(file);
+    },
+  };
+}
+
+/** `content` is a string or bytes. */
+export function createPickedFile(content) {
+  const bytes = Buffer.from(content);
+  return { sizeBytes: bytes.length, readText: async () => bytes.toString() };
+}
+
+/** Resolves to `pickedFile`. The default, null, is a canceled picker. */
+export function createFakeFilePicker() {
+  return {
+    pickedFile: null,
+    async pickFile() {
+      return this.pickedFile;
+    },
+  };
+}
+
 export function createFakeServices(panels = []) {
-  return { panelStore: createFakePanelStore(panels), createId: createTestId };
+  return {
+    panelStore: createFakePanelStore(panels),
+    fileSharer: createFakeFileSharer(),
+    filePicker: createFakeFilePicker(),
+    createId: createTestId,
+  };
 }
