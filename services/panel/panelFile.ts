@@ -1,15 +1,25 @@
 import { z } from 'zod';
+import { InvalidPanelError } from './invalidPanelError';
 import { type Panel, panelSchema, SCHEMA_VERSION } from './panelSchema';
 import { getPositionKey, listPositions } from './placement';
 
 const newerVersionSchema = z.object({ schemaVersion: z.number().gt(SCHEMA_VERSION) });
 
-function assertValidPlacements(panel: Panel): void {
+function assertValidPlacements({ breakers, slotCount }: Panel): void {
   const occupiedKeys = new Set<string>();
-  for (const position of panel.breakers.flatMap(listPositions)) {
+  for (const position of breakers.flatMap(listPositions)) {
+    const { slot } = position;
     const key = getPositionKey(position);
-    if (position.slot > panel.slotCount) throw new Error(`slot ${position.slot} exceeds slotCount ${panel.slotCount}`);
-    if (occupiedKeys.has(key)) throw new Error(`two breakers overlap in slot ${position.slot}`);
+    if (slot > slotCount) {
+      throw new InvalidPanelError(`slot ${slot} exceeds slotCount ${slotCount}`, {
+        kind: 'slotOutOfRange',
+        slot,
+        slotCount,
+      });
+    }
+    if (occupiedKeys.has(key)) {
+      throw new InvalidPanelError(`two breakers overlap in slot ${slot}`, { kind: 'slotOverlap', slot });
+    }
     occupiedKeys.add(key);
   }
 }
@@ -17,19 +27,24 @@ function assertValidPlacements(panel: Panel): void {
 function assertUniqueIds(records: readonly { id: string }[], fieldPath: string): void {
   const ids = new Set<string>();
   for (const { id } of records) {
-    if (ids.has(id)) throw new Error(`${fieldPath}: duplicate id "${id}"`);
+    if (ids.has(id)) throw new InvalidPanelError(`${fieldPath}: duplicate id "${id}"`, { kind: 'duplicateId' });
     ids.add(id);
   }
 }
 
-/** Returns `value` as a panel with its defaults applied. Throws an error that names the invalid field or slot. */
+/** Returns `value` as a panel with its defaults applied. Throws `InvalidPanelError`. */
 export function validatePanel(value: unknown): Panel {
   const result = panelSchema.safeParse(value);
   if (!result.success) {
     const newerVersion = newerVersionSchema.safeParse(value).data?.schemaVersion;
-    if (newerVersion) throw new Error(`schemaVersion ${newerVersion} is newer than ${SCHEMA_VERSION}`);
+    if (newerVersion) {
+      throw new InvalidPanelError(`schemaVersion ${newerVersion} is newer than ${SCHEMA_VERSION}`, {
+        kind: 'newerVersion',
+      });
+    }
     const [issue] = result.error.issues;
-    throw new Error(`${issue?.path.join('.') || 'panel'}: ${issue?.message}`);
+    const path = issue?.path ?? [];
+    throw new InvalidPanelError(`${path.join('.') || 'panel'}: ${issue?.message}`, { kind: 'invalidField', path });
   }
   const panel = result.data;
   assertValidPlacements(panel);
