@@ -6,6 +6,7 @@ import { type AutosaveActions, startAutosave } from './autosave';
 import { type BreakerActions, createBreakerActions } from './breakerActions';
 import { createDeviceActions, type DeviceActions } from './deviceActions';
 import { createEditContext } from './editContext';
+import { createFileActions, type FileActions } from './fileActions';
 import { createNoticeActions, type NoticeActions } from './noticeActions';
 import { createPanelActions, type PanelActions } from './panelActions';
 import { createPlanningActions, type PlanningActions } from './planningActions';
@@ -16,7 +17,8 @@ export type AppActions = NoticeActions &
   PanelActions &
   BreakerActions &
   DeviceActions &
-  PlanningActions;
+  PlanningActions &
+  FileActions;
 
 export interface AppStore {
   stateStore: StateStore;
@@ -47,6 +49,7 @@ export function createAppStore(services: Services): AppStore {
       ...createBreakerActions(editContext),
       ...createDeviceActions(editContext),
       ...createPlanningActions(editContext),
+      ...createFileActions(editContext, notices, services),
     },
   };
 }

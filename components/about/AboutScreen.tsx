@@ -53,7 +53,7 @@ export function AboutScreen(): ReactElement {
         </Topic>
         <Topic
           title="Your privacy"
-          text="Nothing leaves this device. Loadline has no account, uses no network and asks for no permission."
+          text="Nothing leaves this device unless you share it yourself. Loadline has no account, uses no network and asks for no permission. Your panels aren’t in your phone’s cloud backup, so back them up from the Panels list before you change phones."
         />
         <Topic
           title="A planning aid"

@@ -15,7 +15,7 @@ interface PanelMenuButtonProps {
 
 export function PanelMenuButton({ panelId, panelName, location }: PanelMenuButtonProps): ReactElement {
   const [overlay, setOverlay] = useState<'menu' | 'deleteDialog' | null>(null);
-  const { duplicatePanel, deletePanel, showNotice } = useActions();
+  const { duplicatePanel, deletePanel, sharePanelBackup, showNotice } = useActions();
   const { openRoute, goBack } = useScreenNavigation();
   const params = { panelId };
 
@@ -39,6 +39,11 @@ export function PanelMenuButton({ panelId, panelName, location }: PanelMenuButto
       icon: 'tune-variant',
       onPress: () => openRoute({ pathname: '/panel-settings', params }),
     },
+    {
+      label: 'Door directory',
+      icon: 'printer-outline',
+      onPress: () => openRoute({ pathname: '/panel/[panelId]/directory', params }),
+    },
   ];
   const actions: SheetAction[] = [
     ...(location === 'list' ? listActions : panelActions),
@@ -48,6 +53,7 @@ export function PanelMenuButton({ panelId, panelName, location }: PanelMenuButto
       onPress: () => openRoute({ pathname: '/panel/[panelId]/compare', params }),
     },
     { label: 'Duplicate', icon: 'content-copy', onPress: copyPanel },
+    { label: 'Back up', icon: 'tray-arrow-up', onPress: () => sharePanelBackup(panelId) },
     { label: 'Delete', icon: 'trash-can-outline', isDestructive: true, onPress: () => setOverlay('deleteDialog') },
   ];
 

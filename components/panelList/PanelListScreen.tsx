@@ -3,8 +3,10 @@ import { useActions, useAppSelector } from '@/hooks/useAppStore';
 import { useScreenNavigation } from '@/hooks/useScreenNavigation';
 import { MAX_PANEL_COUNT, PANEL_LIMIT_MESSAGE } from '@/services/panel/limits';
 import { listPanelsByHome } from '@/services/panel/subpanels';
+import { BackupMenuButton } from '../backup/BackupMenuButton';
 import { Badge } from '../common/Badge';
 import { Button } from '../common/Button';
+import { TextButton } from '../common/TextButton';
 import { Screen, ScreenFooter } from '../screen/Screen';
 import { LargeHeader } from '../screen/ScreenHeader';
 import { ScrollContent } from '../screen/ScrollContent';
@@ -35,7 +37,12 @@ export function PanelListScreen(): ReactElement {
       header={
         <LargeHeader
           title="Panels"
-          actions={<Badge tone="neutral" icon={null} label={`${panelIds.length} / ${MAX_PANEL_COUNT}`} />}
+          actions={
+            <>
+              <Badge tone="neutral" icon={null} label={`${panelIds.length} / ${MAX_PANEL_COUNT}`} />
+              {!isEmpty && <BackupMenuButton />}
+            </>
+          }
         />
       }
       footer={
@@ -47,6 +54,7 @@ export function PanelListScreen(): ReactElement {
             onPress={openNewPanel}
           />
           {isEmpty && <Button label="Try a sample home" variant="tonal" onPress={openSampleHome} />}
+          {isEmpty && <TextButton label="Restore from a backup" onPress={() => openRoute('/restore')} />}
         </ScreenFooter>
       }
     >

@@ -5,11 +5,12 @@ import { getLaunchOptions } from '../preview/chromium';
 import { startPreviewServer } from '../preview/previewServer';
 import { createStorageState } from '../preview/storageState';
 import { CIRCUIT_SCENARIOS } from './circuitScenarios';
+import { FILE_SCENARIOS } from './fileScenarios';
 import { PANEL_SCENARIOS } from './panelScenarios';
 import { PLANNING_SCENARIOS } from './planningScenarios';
 import type { Scenario } from './scenario';
 
-const SCENARIOS = [...PANEL_SCENARIOS, ...CIRCUIT_SCENARIOS, ...PLANNING_SCENARIOS];
+const SCENARIOS = [...PANEL_SCENARIOS, ...CIRCUIT_SCENARIOS, ...PLANNING_SCENARIOS, ...FILE_SCENARIOS];
 const HEIGHTS_BY_WIDTH: Record<number, number> = { 320: 640, 390: 800, 820: 1180 };
 const ANIMATION_DURATION_MS = 400;
 
