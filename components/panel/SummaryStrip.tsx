@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { usePanelLoad } from '@/hooks/usePanel';
 import { formatAmps, formatWatts } from '@/services/text/formatting';
 import { AppText } from '../common/AppText';
-import { MAX_CHROME_FONT_SCALE, RADIUS, SPACING, TEXT_STYLES, type TextVariant } from '../theme/metrics';
+import { MAX_CHROME_FONT_SCALE, RADIUS, TEXT_STYLES, type TextVariant } from '../theme/metrics';
 import { useContentSize } from '../theme/useContentSize';
 import { createStylesHook } from '../theme/useTheme';
 import { CircuitCountButton } from './CircuitCountButton';

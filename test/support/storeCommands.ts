@@ -6,6 +6,7 @@ import {
   deviceSettingsArbitrary,
   equipmentArbitrary,
   homeAnswersArbitrary,
+  panelArbitrary,
   panelSettingsArbitrary,
 } from './arbitraries';
 
@@ -80,6 +81,11 @@ export const STORE_COMMANDS = [
     inputArbitrary: fc.tuple(additionArbitrary, fc.constantFrom('panel', 'copy')),
     getArguments: ({ panelId }, [addition, destination]) => [panelId, addition, destination],
   },
+  { action: 'shareDirectory', getArguments: ({ panelId }) => [panelId] },
+  { action: 'sharePanelBackup', getArguments: ({ panelId }) => [panelId] },
+  { action: 'shareFullBackup', getArguments: () => [] },
+  { action: 'pickBackup', getArguments: () => [] },
+  { action: 'restorePanels', inputArbitrary: panelArbitrary, getArguments: (_, panel) => [[panel]] },
   { action: 'showNotice', getArguments: () => ['Message'] },
   { action: 'dismissNotice', inputArbitrary: fc.nat(10), getArguments: (_, noticeId) => [noticeId] },
   { action: 'flushChanges', getArguments: () => [] },
