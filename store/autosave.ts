@@ -57,7 +57,7 @@ export function startAutosave(stateStore: StateStore, panelStore: PanelStore, no
       if (panelsById[panelId] !== previousPanels[panelId]) unsavedPanelIds.add(panelId);
     }
     // The timer runs from the first unsaved change: restarting it would postpone the save while the user keeps toggling.
-    saveTimer ??= setTimeout(flushChanges, SAVE_DELAY_MS);
+    if (unsavedPanelIds.size > 0) saveTimer ??= setTimeout(flushChanges, SAVE_DELAY_MS);
   });
 
   return { flushChanges };

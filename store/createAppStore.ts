@@ -1,6 +1,8 @@
 import { createStore } from 'zustand/vanilla';
+import { indexPanelsById } from '@/services/panel/records';
 import type { Services } from '@/services/services';
-import { loadPanels } from '@/services/storage/loadPanels';
+import { disconnectStaleFeeders, loadPanels } from '@/services/storage/loadPanels';
+import type { PanelStore } from '@/services/storage/panelStore';
 import type { AppState, StateStore } from './appState';
 import { type AutosaveActions, startAutosave } from './autosave';
 import { type BreakerActions, createBreakerActions } from './breakerActions';
@@ -31,20 +33,32 @@ function describeUnreadablePanels(panelCount: number): string {
     : `${panelCount} panels could not be read. Their files were left untouched.`;
 }
 
+function loadSavedPanels(stateStore: StateStore, panelStore: PanelStore, notices: NoticeActions): void {
+  try {
+    const { panelsById, unreadablePanelCount } = loadPanels(panelStore);
+    stateStore.setState({ panelsById });
+    if (unreadablePanelCount > 0) {
+      notices.showNotice(describeUnreadablePanels(unreadablePanelCount), { channel: 'storage' });
+    }
+  } catch {
+    notices.showNotice('Your panels could not be read. Close Loadline and open it again.', { channel: 'storage' });
+  }
+}
+
 /** Loads the saved panels and starts saving changes. */
 export function createAppStore(services: Services): AppStore {
-  const { panelsById, unreadablePanelCount } = loadPanels(services.panelStore);
-  const stateStore = createStore<AppState>(() => ({ panelsById, notices: [] }));
+  const stateStore = createStore<AppState>(() => ({ panelsById: indexPanelsById([]), notices: [] }));
   const notices = createNoticeActions(stateStore);
   const editContext = createEditContext(stateStore, notices, services.createId);
-  if (unreadablePanelCount > 0) {
-    notices.showNotice(describeUnreadablePanels(unreadablePanelCount), { channel: 'storage' });
-  }
+  loadSavedPanels(stateStore, services.panelStore, notices);
+  const autosave = startAutosave(stateStore, services.panelStore, notices);
+  // After the start of autosave, so that the repair is saved.
+  stateStore.setState(({ panelsById }) => ({ panelsById: disconnectStaleFeeders(panelsById) }));
   return {
     stateStore,
     actions: {
       ...notices,
-      ...startAutosave(stateStore, services.panelStore, notices),
+      ...autosave,
       ...createPanelActions(editContext),
       ...createBreakerActions(editContext),
       ...createDeviceActions(editContext),

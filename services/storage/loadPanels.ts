@@ -23,10 +23,14 @@ function readPanel(panelStore: PanelStore, panelId: string): Panel | null {
 export function loadPanels(panelStore: PanelStore): LoadedPanels {
   const panelIds = panelStore.list();
   const panels = panelIds.map((panelId) => readPanel(panelStore, panelId)).filter((panel) => panel !== null);
-  // Files are saved one at a time, so a failed save can leave a stale link. The most recently edited link is kept.
-  const staleFeeders = findInvalidFeeders(sortNewestFirst(panels));
   return {
-    panelsById: staleFeeders.reduce(disconnectFeeder, indexPanelsById(panels)),
+    panelsById: indexPanelsById(panels),
     unreadablePanelCount: panelIds.length - panels.length,
   };
+}
+
+/** Files are saved one at a time, so a failed save can leave conflicting links. The most recently edited is kept. */
+export function disconnectStaleFeeders(panelsById: PanelsById): PanelsById {
+  const staleFeeders = findInvalidFeeders(sortNewestFirst(Object.values(panelsById)));
+  return indexPanelsById(Object.values(staleFeeders.reduce(disconnectFeeder, panelsById)));
 }

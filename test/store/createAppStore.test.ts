@@ -44,3 +44,21 @@ test('one notice counts several unreadable files', () => {
     expect.stringContaining('2 panels could not be read'),
   ]);
 });
+
+test('a panel directory that cannot be listed is reported in a notice', () => {
+  const services = createFakeServices();
+  services.panelStore.list = () => {
+    throw new Error('list failed');
+  };
+
+  expect(launchStore(services).listMessages()).toEqual([expect.stringContaining('Your panels could not be read')]);
+});
+
+test('a link that the launch repairs is saved', () => {
+  const services = createFakeServices([buildPanel({ id: 'home', breakers: [buildFeeder('home')] })]);
+
+  launchStore(services);
+  jest.advanceTimersByTime(500);
+
+  expect(JSON.parse(services.panelStore.read('home')).breakers[0].subpanelId).toBeNull();
+});

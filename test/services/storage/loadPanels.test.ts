@@ -1,4 +1,4 @@
-import { loadPanels } from '@/services/storage/loadPanels';
+import { disconnectStaleFeeders, loadPanels } from '@/services/storage/loadPanels';
 import { buildFeeder } from '@/test/support/circuitFactories';
 import { buildPanel } from '@/test/support/factories';
 import { createFakePanelStore } from '@/test/support/fakeServices';
@@ -6,7 +6,7 @@ import { createFakePanelStore } from '@/test/support/fakeServices';
 const LATER_TIMESTAMP = '2026-06-01T12:00:00.000Z';
 
 function loadLinks(panels) {
-  const { panelsById } = loadPanels(createFakePanelStore(panels));
+  const panelsById = disconnectStaleFeeders(loadPanels(createFakePanelStore(panels)).panelsById);
   return Object.fromEntries(Object.values(panelsById).map(({ id, breakers }) => [id, breakers[0].subpanelId]));
 }
 
