@@ -1,4 +1,5 @@
 import { type Href, router, useNavigation } from 'expo-router';
+import { useRef } from 'react';
 
 interface ScreenNavigation {
   isFocused(): boolean;
@@ -15,13 +16,25 @@ export function popRoute(): void {
 /** Navigates only while the calling screen has focus, so the second tap of a double tap does nothing. */
 export function useScreenNavigation(): ScreenNavigation {
   const navigation = useNavigation();
+  const isNavigationPendingRef = useRef(false);
+
+  function isFocused(): boolean {
+    return navigation.isFocused() && !isNavigationPendingRef.current;
+  }
+
+  function navigateOnce(navigate: () => void): void {
+    if (!isFocused()) return;
+    // The router moves the focus in its next render, and a busy JavaScript thread delivers both taps before that.
+    isNavigationPendingRef.current = true;
+    setTimeout(() => {
+      isNavigationPendingRef.current = false;
+    });
+    navigate();
+  }
+
   return {
-    isFocused: () => navigation.isFocused(),
-    openRoute: (href) => {
-      if (navigation.isFocused()) router.push(href);
-    },
-    goBack: () => {
-      if (navigation.isFocused()) popRoute();
-    },
+    isFocused,
+    openRoute: (href) => navigateOnce(() => router.push(href)),
+    goBack: () => navigateOnce(popRoute),
   };
 }

@@ -1,10 +1,15 @@
 import { dequal } from 'dequal/lite';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useActions } from '@/hooks/useAppStore';
 import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { useModalForm } from '@/hooks/useModalForm';
-import { createEmptyDraft, findLabelError, listDraftPlacements } from '@/services/panel/breakerDraft';
+import {
+  type BreakerDraft,
+  createEmptyDraft,
+  findLabelError,
+  listDraftPlacements,
+} from '@/services/panel/breakerDraft';
 import { formatSlots } from '@/services/panel/breakerLabels';
 import type { Panel } from '@/services/panel/panelSchema';
 import type { Placement } from '@/services/panel/placement';
@@ -21,6 +26,7 @@ export function AddBreakerForm({ panel, firstVacancy }: { panel: Panel; firstVac
   const isDirty = !dequal(draft, emptyDraft);
   const form = useModalForm(isDirty);
   const isDoubleTap = useDoubleTapGuard();
+  const savedDraftRef = useRef<BreakerDraft>(null);
   const { saveBreaker } = useActions();
 
   const origin = emptyDraft.placement;
@@ -33,10 +39,12 @@ export function AddBreakerForm({ panel, firstVacancy }: { panel: Panel; firstVac
   }
 
   function saveAndAddNext(): void {
-    // The second tap of a double tap would save the next, still untouched draft.
-    if ((isDoubleTap() && !isDirty) || form.isClosed()) return;
+    // The second tap of a double tap would save the same draft again, or the next, still untouched one.
+    const isRepeatedTap = isDoubleTap() && (draft === savedDraftRef.current || !isDirty);
+    if (isRepeatedTap || form.isClosed()) return;
     if (!nextVacancy) return saveAndClose();
     if (!saveBreaker({ panelId: panel.id }, draft)) return;
+    savedDraftRef.current = draft;
     const nextDraft = createEmptyDraft(nextVacancy, draft.rating);
     setEmptyDraft(nextDraft);
     setDraft(nextDraft);
