@@ -9,6 +9,7 @@ import { isSameRoom, listRoomChoices } from '@/services/devices/rooms';
 import type { DeviceSettings } from '@/services/panel/deviceEdits';
 import { MAX_NAME_LENGTH, MAX_ROOM_LENGTH } from '@/services/panel/limits';
 import type { Voltage } from '@/services/panel/panelSchema';
+import { ConfirmDialog } from '../common/ConfirmDialog';
 import { IconLabel } from '../common/IconLabel';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
@@ -35,6 +36,7 @@ interface DeviceFormProps {
 export function DeviceForm(props: DeviceFormProps): ReactElement {
   const { title, panelId, voltage, initialDraft, onSave, onChangeDevice, savedDeviceActions } = props;
   const [draft, setDraft] = useState(initialDraft);
+  const [isChangePending, setIsChangePending] = useState(false);
   const isDirty = !dequal(draft, initialDraft);
   const form = useModalForm(isDirty);
   const roomChoices = usePanelSelector(panelId, listRoomChoices) ?? [];
@@ -47,6 +49,11 @@ export function DeviceForm(props: DeviceFormProps): ReactElement {
 
   function saveDevice(nextHref?: Href): void {
     if (settings && onSave(settings)) form.closeForm(nextHref);
+  }
+
+  function changeDevice(): void {
+    if (isDirty) setIsChangePending(true);
+    else onChangeDevice?.();
   }
 
   function deleteDevice(): void {
@@ -77,7 +84,7 @@ export function DeviceForm(props: DeviceFormProps): ReactElement {
           title={findPreset(draft.presetKey)?.name ?? 'Custom device'}
           subtitle={`On a ${voltage} V circuit`}
           detail={voltageHint && <IconLabel icon="information-outline" label={voltageHint} />}
-          controls={onChangeDevice && <TextButton label="Change" onPress={onChangeDevice} />}
+          controls={onChangeDevice && <TextButton label="Change" onPress={changeDevice} />}
         />
       </ListGroup>
       <TextField
@@ -110,6 +117,16 @@ export function DeviceForm(props: DeviceFormProps): ReactElement {
           );
         })}
       </ChipGroup>
+      {isChangePending && onChangeDevice && (
+        <ConfirmDialog
+          title="Choose another device?"
+          message="What you entered for this one hasn’t been saved."
+          confirmLabel="Discard"
+          cancelLabel="Keep editing"
+          onConfirm={onChangeDevice}
+          onCancel={() => setIsChangePending(false)}
+        />
+      )}
     </FormScreen>
   );
 }
