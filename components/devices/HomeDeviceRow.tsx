@@ -35,9 +35,11 @@ export const HomeDeviceRow = memo(function HomeDeviceRow({
   const device = useDevice(path);
   const circuit = useBreakerSelector(path, (breaker, panelsById) => {
     const isPowered = breaker.switchOn && isSuppliedFrom(path.panelId, currentPanelId, panelsById);
-    const status: DisplayStatus = isPowered ? calculateCircuitLoad(breaker, panelsById).status : 'off';
+    const load = calculateCircuitLoad(breaker, panelsById);
+    const status: DisplayStatus = isPowered ? load.status : 'off';
+    const statusLabel = getStatusLabel(status, load.loadPct);
     const subpanelName = path.panelId === currentPanelId ? undefined : panelsById[path.panelId]?.name;
-    return { status, subpanelName, slots: formatSlots(breaker), location: formatLocation(breaker) };
+    return { status, statusLabel, subpanelName, slots: formatSlots(breaker), location: formatLocation(breaker) };
   });
   const { toggleDevice } = useActions();
   const { openRoute } = useScreenNavigation();
@@ -60,7 +62,7 @@ export const HomeDeviceRow = memo(function HomeDeviceRow({
       controls={
         <>
           <Touchable
-            label={`Slot ${circuit.slots}, ${getStatusLabel(circuit.status)}`}
+            label={`Slot ${circuit.slots}, ${circuit.statusLabel}`}
             accessibilityHint="Opens the circuit"
             onPress={() => openRoute(getCircuitHref(path))}
             style={styles.circuitButton}
