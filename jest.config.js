@@ -1,4 +1,5 @@
 const SOURCE_FILE_PATTERN = '\\.[jt]sx?$';
+const PLATFORMS = ['ios', 'android'];
 const PATH_ALIAS = { '^@/(.*)$': '<rootDir>/$1' };
 
 /** Runs the tests that render React Native under the preset of `platform`. */
@@ -9,6 +10,9 @@ function createPlatformProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/**/*.test.tsx'],
+    // A file such as `backButton.android.test.tsx` runs on its own platform only.
+    testPathIgnorePatterns: PLATFORMS.filter((name) => name !== platform).map((name) => `\\.${name}\\.test\\.tsx$`),
+    clearMocks: true,
     transform: { [SOURCE_FILE_PATTERN]: ['babel-jest', { caller }] },
     resolver: 'react-native-worklets/jest/resolver',
     moduleNameMapper: {
@@ -17,7 +21,7 @@ function createPlatformProject(platform) {
       '^react-native-gesture-handler/ReanimatedSwipeable$':
         'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },
-    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/renderRecorder.ts'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setUpPlatformTests.ts'],
   };
 }
@@ -30,6 +34,6 @@ const nodeProject = {
 };
 
 module.exports = {
-  projects: [nodeProject, createPlatformProject('ios'), createPlatformProject('android')],
+  projects: [nodeProject, ...PLATFORMS.map(createPlatformProject)],
   testTimeout: 120_000,
 };

@@ -23,6 +23,16 @@ export async function tapControl(name, role = 'button') {
   await advanceTime(0);
 }
 
+/** Delivers both taps before the next render, as a phone does while its JavaScript thread is busy. */
+export async function doubleTapControl(name) {
+  const control = screen.getByRole('button', { name });
+  act(() => {
+    fireEvent.press(control);
+    fireEvent.press(control);
+  });
+  await advanceTime(0);
+}
+
 export async function typeText(fieldName, text) {
   fireEvent.changeText(screen.getByLabelText(fieldName), text);
   await advanceTime(0);
