@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBreakerSelector } from '@/hooks/useCircuit';
 import { useScreenNavigation } from '@/hooks/useScreenNavigation';
-import { getCircuitAdvice, getMaxAdviceLength } from '@/services/load/circuitAdvice';
+import { getCircuitAdvice } from '@/services/load/circuitAdvice';
 import { type DisplayStatus, getStatusLabel } from '@/services/load/loadStatus';
+import type { Breaker } from '@/services/panel/panelSchema';
 import type { BreakerPath } from '@/services/panel/records';
 import { AppText } from '../common/AppText';
 import { TextButton } from '../common/TextButton';
@@ -14,6 +15,13 @@ import { useContentSize } from '../theme/useContentSize';
 /** The mean width of a character of body text, with an allowance for word wrapping. */
 const CHARACTER_WIDTH = 7.6;
 const HORIZONTAL_INSET = 4 * SPACING.lg;
+
+/** The length of the longest advice, not counting a device name in it. */
+const MAX_SENTENCE_LENGTH = 106;
+
+function getMaxAdviceLength(breaker: Breaker): number {
+  return MAX_SENTENCE_LENGTH + breaker.devices.reduce((maxLength, { name }) => Math.max(maxLength, name.length), 0);
+}
 
 interface CircuitAdviceTextProps {
   path: BreakerPath;

@@ -3,7 +3,9 @@ import { useAppSelector } from '@/hooks/useAppStore';
 import { useScreenNavigation } from '@/hooks/useScreenNavigation';
 import { formatPanelSize } from '@/services/load/panelSummary';
 import { listPanelsByHome } from '@/services/panel/subpanels';
+import { formatDayAndTime } from '@/services/text/dates';
 import { EmptyState } from '../common/EmptyState';
+import { IconLabel } from '../common/IconLabel';
 import { ListRow } from '../common/ListRow';
 import { GroupedList } from '../screen/GroupedList';
 import { Screen } from '../screen/Screen';
@@ -13,7 +15,12 @@ export function ComparisonPickerScreen({ panelId, panelName }: { panelId: string
   const otherPanels = useAppSelector(({ panelsById }) =>
     listPanelsByHome(panelsById)
       .filter((panel) => panel.id !== panelId)
-      .map((panel) => ({ id: panel.id, name: panel.name, sizeText: formatPanelSize(panel) })),
+      .map((panel) => ({
+        id: panel.id,
+        name: panel.name,
+        sizeText: formatPanelSize(panel),
+        updatedAt: panel.updatedAt,
+      })),
   );
   const { openRoute } = useScreenNavigation();
 
@@ -26,11 +33,12 @@ export function ComparisonPickerScreen({ panelId, panelName }: { panelId: string
       <GroupedList
         groups={[{ key: 'panels', title: `Compare ${panelName} with`, rows: otherPanels }]}
         getRowKey={(panel) => panel.id}
-        renderRow={({ id, name, sizeText }) => (
+        renderRow={({ id, name, sizeText, updatedAt }) => (
           <ListRow
             icon="view-grid-outline"
             title={name}
             subtitle={sizeText}
+            detail={<IconLabel icon="pencil-outline" label={formatDayAndTime(new Date(updatedAt), new Date())} />}
             hasChevron
             onPress={() => openComparison(id)}
           />

@@ -45,13 +45,13 @@ export function UnidentifiedBreakerRow({ breaker }: { breaker: ReviewedBreaker }
   );
 }
 
-export function UnreadableFeederRow({ breaker }: { breaker: ReviewedBreaker }): ReactElement {
+export function UnmappedFeederRow({ breaker }: { breaker: ReviewedBreaker }): ReactElement {
   const { openRoute } = useScreenNavigation();
   return (
     <ListRow
       icon="help"
       color="accent"
-      title="A subpanel that could not be read"
+      title="An empty or unreadable subpanel"
       subtitle={breaker.description}
       hasChevron
       onPress={() => openRoute(getCircuitHref(breaker.path))}

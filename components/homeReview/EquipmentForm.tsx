@@ -28,7 +28,7 @@ export function EquipmentForm({ edit }: { edit: EquipmentEdit }): ReactElement {
   const unmappedPath = !isNew && 'unmappedIndex' in target ? target : undefined;
 
   function changeCategory(category: LoadCategory): void {
-    setDraft(isNew ? selectCategory(draft, category) : { ...draft, category });
+    setDraft(isNew || edit.draft.category === null ? selectCategory(draft, category) : { ...draft, category });
   }
 
   function saveAndClose(): void {

@@ -68,7 +68,7 @@ export function HomeDetailsForm({ panel }: { panel: Panel }): ReactElement {
       {!panel.hasMainBreaker && draft.servesWholeHome !== false && (
         <Section
           title="Main shutoff"
-          hint="This panel has no main breaker. Find the number on the shutoff switch, usually outside by the meter."
+          hint="This panel has no main breaker. Find the number on the shutoff switch, usually outside by the meter. If the panel’s own rating is lower, that is the limit."
         >
           <Grid columnCount={4}>
             {DISCONNECT_RATINGS.map((rating) => (

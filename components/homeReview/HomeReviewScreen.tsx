@@ -8,8 +8,9 @@ import { IconLabel } from '../common/IconLabel';
 import { GroupedList } from '../screen/GroupedList';
 import { Screen, ScreenFooter } from '../screen/Screen';
 import { ScreenHeader } from '../screen/ScreenHeader';
-import { UnidentifiedBreakerRow, UnreadableFeederRow } from './BreakerQuestionRows';
-import { AddEquipmentRow, AnswerRow, HomeDetailsRow, LoadRow } from './ReviewRows';
+import { UnidentifiedBreakerRow, UnmappedFeederRow } from './BreakerQuestionRows';
+import { HomeDetailsRow, LoadRow } from './ReviewRows';
+import { AddEquipmentRow, AnswerRow } from './TopicRows';
 import { listReviewGroups, type ReviewRow } from './reviewGroups';
 
 function renderReviewRow(row: ReviewRow, review: HomeReview): ReactElement {
@@ -20,12 +21,12 @@ function renderReviewRow(row: ReviewRow, review: HomeReview): ReactElement {
       return <LoadRow panelId={review.panelId} load={row.load} />;
     case 'unidentifiedBreaker':
       return <UnidentifiedBreakerRow breaker={row.breaker} />;
-    case 'unreadableFeeder':
-      return <UnreadableFeederRow breaker={row.breaker} />;
+    case 'unmappedFeeder':
+      return <UnmappedFeederRow breaker={row.breaker} />;
     case 'addEquipment':
-      return <AddEquipmentRow panelId={review.panelId} loadType={row.loadType} />;
+      return <AddEquipmentRow review={review} topic={row.topic} hasLoads={row.hasLoads} />;
     case 'answer':
-      return <AnswerRow review={review} loadType={row.loadType} />;
+      return <AnswerRow review={review} topic={row.topic} hasLoads={row.hasLoads} />;
   }
 }
 

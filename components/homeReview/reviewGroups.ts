@@ -1,40 +1,35 @@
 import type { HomeReview, ReviewedBreaker, ReviewedLoad } from '@/services/planning/homeReview';
-import { LOAD_CATEGORIES } from '@/services/planning/loadCategories';
-import { LOAD_TYPE_LABELS } from '@/services/planning/missingAnswers';
-import { type LoadType, loadTypeSchema } from '@/services/planning/serviceLoadSchema';
+import { LOAD_CATEGORIES, TOPIC_LABELS } from '@/services/planning/loadCategories';
+import { type ReviewTopic, reviewTopicSchema } from '@/services/planning/serviceLoadSchema';
 import type { RowGroup } from '../screen/GroupedList';
 
 export type ReviewRow = { key: string } & (
   | { kind: 'homeDetails' }
   | { kind: 'load'; load: ReviewedLoad }
-  | { kind: 'unidentifiedBreaker' | 'unreadableFeeder'; breaker: ReviewedBreaker }
-  | { kind: 'addEquipment' | 'answer'; loadType: LoadType }
+  | { kind: 'unidentifiedBreaker' | 'unmappedFeeder'; breaker: ReviewedBreaker }
+  | { kind: 'addEquipment' | 'answer'; topic: ReviewTopic; hasLoads: boolean }
 );
 
 function createLoadRow(load: ReviewedLoad): ReviewRow {
   return { key: load.key, kind: 'load', load };
 }
 
-function createLoadTypeGroup(review: HomeReview, loadType: LoadType): RowGroup<ReviewRow> {
+function createTopicGroup(review: HomeReview, topic: ReviewTopic): RowGroup<ReviewRow> {
   const rows = review.loads
-    .filter(({ category }) => category !== null && LOAD_CATEGORIES[category].loadType === loadType)
+    .filter(({ category }) => category !== null && LOAD_CATEGORIES[category].topic === topic)
     .map(createLoadRow);
-  // A topic that a listed load answers needs no question.
-  if (!review.foundLoadTypes.includes(loadType)) {
-    rows.push(
-      { key: `add:${loadType}`, kind: 'addEquipment', loadType },
-      { key: `answer:${loadType}`, kind: 'answer', loadType },
-    );
-  }
-  return { key: loadType, title: LOAD_TYPE_LABELS[loadType], rows };
+  const hasLoads = rows.length > 0;
+  rows.push({ key: `add:${topic}`, kind: 'addEquipment', topic, hasLoads });
+  if (!review.foundTopics.includes(topic)) rows.push({ key: `answer:${topic}`, kind: 'answer', topic, hasLoads });
+  return { key: topic, title: TOPIC_LABELS[topic], rows };
 }
 
 /** Unidentified breakers come before the topics, because identifying one often answers a topic. */
 export function listReviewGroups(review: HomeReview): RowGroup<ReviewRow>[] {
   const questionRows: ReviewRow[] = [
-    ...review.unreadableFeeders.map((breaker): ReviewRow => ({
+    ...review.unmappedFeeders.map((breaker): ReviewRow => ({
       key: breaker.path.breakerId,
-      kind: 'unreadableFeeder',
+      kind: 'unmappedFeeder',
       breaker,
     })),
     ...review.unidentifiedBreakers.map((breaker): ReviewRow => ({
@@ -47,6 +42,6 @@ export function listReviewGroups(review: HomeReview): RowGroup<ReviewRow>[] {
   return [
     { key: 'home', title: review.panelName, rows: [{ key: 'homeDetails', kind: 'homeDetails' }] },
     { key: 'questions', title: 'What are these?', rows: questionRows },
-    ...loadTypeSchema.options.map((loadType) => createLoadTypeGroup(review, loadType)),
+    ...reviewTopicSchema.options.map((topic) => createTopicGroup(review, topic)),
   ];
 }

@@ -48,8 +48,8 @@ export function VerdictCard({ plan }: { plan: Plan }): ReactElement {
       ) : (
         <MissingAnswerList missingAnswers={plan.missingAnswers} />
       )}
-      {unmetRequirements.map(({ title, detail }) => (
-        <IconLabel key={title} icon="alert" color="red" label={detail} />
+      {unmetRequirements.map(({ detail }) => (
+        <IconLabel key={detail} icon="alert" color="red" label={detail} />
       ))}
     </Card>
   );

@@ -1,4 +1,5 @@
 import { calculateCircuitLoad } from '../load/circuitLoad';
+import { getStatusLabel } from '../load/loadStatus';
 import { formatSlots, getCircuitName, PROTECTION_LABELS } from '../panel/breakerLabels';
 import type { Breaker, Device, Panel, PanelsById } from '../panel/panelSchema';
 import { comparePlacements } from '../panel/placement';
@@ -20,19 +21,23 @@ function getTopPosition(breaker: Breaker): string {
   return `${breaker.slot}${breaker.slotPosition ?? 'A'}`;
 }
 
-function describeDevice(device: Device): string {
-  return `${device.name} (${formatWatts(device.watts)})`;
+function describeDevice({ name, watts, nameplateVa }: Device): string {
+  const hasOwnNameplate = nameplateVa !== null && nameplateVa !== watts;
+  return `${name} (${formatWatts(watts)}${hasOwnNameplate ? `, nameplate ${formatWatts(nameplateVa)}` : ''})`;
 }
 
-/** Returns the devices of `devices` that `others` lacks, matched by name and watts and counting repeats. */
+function getDeviceKey({ name, watts, loadCategory, nameplateVa }: Device): string {
+  return `${watts}:${loadCategory}:${nameplateVa}:${name}`;
+}
+
+/** Returns the devices of `devices` that `others` lacks, counting repeats. */
 function subtractDevices(devices: readonly Device[], others: readonly Device[]): Device[] {
   const remainingCounts = new Map<string, number>();
-  for (const { name, watts } of others) {
-    const key = `${watts}:${name}`;
+  for (const key of others.map(getDeviceKey)) {
     remainingCounts.set(key, (remainingCounts.get(key) ?? 0) + 1);
   }
-  return devices.filter(({ name, watts }) => {
-    const key = `${watts}:${name}`;
+  return devices.filter((device) => {
+    const key = getDeviceKey(device);
     const remainingCount = remainingCounts.get(key) ?? 0;
     remainingCounts.set(key, remainingCount - 1);
     return remainingCount <= 0;
@@ -46,6 +51,16 @@ function describeDevices(verb: string, devices: readonly Device[]): string[] {
   ];
 }
 
+function hasUnreadableSubpanel(breaker: Breaker, panelsById: PanelsById): boolean {
+  return breaker.subpanelId !== null && !findSubpanel(breaker, panelsById);
+}
+
+function describeWattsOn(breaker: Breaker, panelsById: PanelsById): string {
+  if (!breaker.switchOn) return 'Switched off';
+  if (hasUnreadableSubpanel(breaker, panelsById)) return getStatusLabel('unknown');
+  return `${formatWatts(calculateCircuitLoad(breaker, panelsById).circuitWatts)} on`;
+}
+
 function listProperties(breaker: Breaker, panelsById: PanelsById): string[] {
   return [
     breaker.label || 'No label',
@@ -56,7 +71,7 @@ function listProperties(breaker: Breaker, panelsById: PanelsById): string[] {
     breaker.isPlanned ? 'Planned' : 'Installed',
     breaker.isSpare ? 'Spare' : 'In use',
     breaker.subpanelId === null ? 'No subpanel' : 'Feeds a subpanel',
-    breaker.switchOn ? `${formatWatts(calculateCircuitLoad(breaker, panelsById).circuitWatts)} on` : 'Switched off',
+    describeWattsOn(breaker, panelsById),
   ];
 }
 
@@ -106,12 +121,14 @@ export function listCircuitChanges(
       location: `${locationPrefix}Slot ${formatSlots(breaker)}`,
       details: before && after ? listDifferences(before, after, panelsById) : [describeHardware(breaker)],
     };
+    const ownChanges = change.details.length > 0 ? [change] : [];
+    if ([before, after].some((feeder) => feeder && hasUnreadableSubpanel(feeder, panelsById))) return ownChanges;
     const subpanelChanges = listCircuitChanges(
       before && findSubpanel(before, panelsById),
       after && findSubpanel(after, panelsById),
       panelsById,
       positions,
     );
-    return change.details.length > 0 ? [change, ...subpanelChanges] : subpanelChanges;
+    return [...ownChanges, ...subpanelChanges];
   });
 }

@@ -4,6 +4,7 @@ import { getCircuitName } from '../panel/breakerLabels';
 import type { Breaker, PanelsById } from '../panel/panelSchema';
 import { type DevicePath, findBreaker, findDevice } from '../panel/records';
 import { findTopLevelPanel, listTreeCircuits } from '../panel/subpanels';
+import { isFixedPreset } from '../planning/loadCategories';
 import { isSameRoom } from './rooms';
 
 /** `loadPct` and `status` are what the circuit would have with the moved device switched on. */
@@ -16,6 +17,11 @@ export interface DeviceDestination extends CircuitSummary {
 function servesRoom(breaker: Breaker, room: string): boolean {
   const circuitRooms = new Set(breaker.devices.map((device) => device.room));
   return room !== '' && [...circuitRooms].some((circuitRoom) => isSameRoom(circuitRoom, room));
+}
+
+function hasOutlets(breaker: Breaker): boolean {
+  const isDedicated = breaker.devices.length > 0 && breaker.devices.every((device) => isFixedPreset(device.presetKey));
+  return isOutletCircuit(breaker) && !isDedicated && !breaker.isSpare && !breaker.isPlanned;
 }
 
 function compareDestinations(first: DeviceDestination, second: DeviceDestination): number {
@@ -41,7 +47,7 @@ export function listDeviceDestinations(panelsById: PanelsById, path: DevicePath)
         ...summarizeCircuit({ panel, breaker: breakerAfterMove }, path.panelId, panelsById),
         name: getCircuitName(breaker),
         isSameRoom: servesRoom(breaker, device.room),
-        hasOutlets: isOutletCircuit(breaker) && !breaker.isSpare && !breaker.isPlanned,
+        hasOutlets: hasOutlets(breaker),
       };
     })
     .sort(compareDestinations);

@@ -1,5 +1,5 @@
 import { isContinuousLoad } from '../devices/continuousLoad';
-import { findPreset } from '../devices/presets';
+import { findPreset, findVoltageMismatch } from '../devices/presets';
 import { isOutletCircuit } from '../panel/breakerEdits';
 import type { Breaker, Device, PanelsById } from '../panel/panelSchema';
 import { findSubpanel } from '../panel/subpanels';
@@ -9,8 +9,9 @@ import { formatLoadPct, getLoadStatus, RED_THRESHOLD_PCT, YELLOW_THRESHOLD_PCT }
 
 const CONTINUOUS_LIMIT_PCT = 80;
 const MAX_NAME_LIST_LENGTH = 50;
-/** The length of the longest sentence, not counting a device name in it. */
-const MAX_SENTENCE_LENGTH = 106;
+
+/** Switching one of these off can spoil food, flood a basement or freeze pipes. */
+const ESSENTIAL_PRESET_KEYS: (string | null)[] = ['refrigerator', 'freezer', 'sumpPump', 'gasFurnace'];
 
 export interface CircuitAdvice {
   sentence: string;
@@ -57,7 +58,9 @@ function adviseRedCircuit(breaker: Breaker, load: CircuitLoad): CircuitAdvice {
   }
 
   const excessWatts = load.circuitWatts - (capacityWatts * RED_THRESHOLD_PCT) / 100;
-  const selectedDevices = selectDevicesToSwitchOff(devices, excessWatts);
+  const optionalDevices = devices.filter((device) => !ESSENTIAL_PRESET_KEYS.includes(device.presetKey));
+  const candidates = sumWatts(optionalDevices) >= excessWatts ? optionalDevices : devices;
+  const selectedDevices = selectDevicesToSwitchOff(candidates, excessWatts);
   const resultPct = formatLoadPct(((load.circuitWatts - sumWatts(selectedDevices)) * 100) / capacityWatts);
   const instruction = `Switch off ${formatDeviceNames(selectedDevices)} to bring this circuit down to ${resultPct}`;
   const onlyDevice = selectedDevices.length === 1 ? selectedDevices[0] : undefined;
@@ -75,12 +78,16 @@ function describeFeeder(breaker: Breaker, load: CircuitLoad, panelsById: PanelsB
   return 'This breaker carries the whole subpanel, measured on the busier of its two supply wires.';
 }
 
+function exceedsContinuousLimit(breaker: Breaker): boolean {
+  const continuousDevices = breaker.devices.filter((device) => device.on && isContinuousLoad(device));
+  return sumWatts(continuousDevices) * 100 > getCapacityWatts(breaker) * CONTINUOUS_LIMIT_PCT;
+}
+
 /** A 240 V circuit serves its own appliance, so its spare watts are not advertised. */
 function describeApplianceCircuit(breaker: Breaker, load: CircuitLoad): string {
   if (breaker.devices.length === 0) return 'Add the appliance that this breaker feeds to see its load.';
-  const continuousDevices = breaker.devices.filter((device) => device.on && isContinuousLoad(device));
-  if (sumWatts(continuousDevices) * 100 > getCapacityWatts(breaker) * CONTINUOUS_LIMIT_PCT) {
-    return `A load that runs for hours should stay within ${CONTINUOUS_LIMIT_PCT}%: check the watts on its label, and ask an electrician.`;
+  if (breaker.devices.some((device) => findVoltageMismatch(device.presetKey, breaker.voltage))) {
+    return 'A 120 V device shows half its real load on a 240 V circuit, so check this breaker’s type.';
   }
   return load.status === 'yellow'
     ? 'This load is common for an appliance on its own circuit, but add nothing else to it.'
@@ -108,12 +115,12 @@ export function getCircuitAdvice(breaker: Breaker, panelsById: PanelsById): Circ
   const load = calculateCircuitLoad(breaker, panelsById);
   if (breaker.subpanelId !== null) return { sentence: describeFeeder(breaker, load, panelsById) };
   if (load.status === 'red') return adviseRedCircuit(breaker, load);
+  if (exceedsContinuousLimit(breaker)) {
+    return {
+      sentence: `A load that runs for hours should stay within ${CONTINUOUS_LIMIT_PCT}%: check the watts on its label, and ask an electrician.`,
+    };
+  }
   return {
     sentence: breaker.poles === 2 ? describeApplianceCircuit(breaker, load) : describeSpareWatts(breaker, load),
   };
-}
-
-/** Returns an upper bound on the length of the advice for `breaker`, whatever is switched on. */
-export function getMaxAdviceLength(breaker: Breaker): number {
-  return MAX_SENTENCE_LENGTH + breaker.devices.reduce((maxLength, { name }) => Math.max(maxLength, name.length), 0);
 }

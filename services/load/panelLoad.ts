@@ -18,8 +18,14 @@ export interface PanelLoad {
   /** The circuit counts include the circuits of subpanels whose feeders are on. */
   redCircuitCount: number;
   yellowCircuitCount: number;
-  /** The worst status among the circuits, the main and both legs. */
+  /** The worst status among the circuits, the main and both legs, those of subpanels included. */
   worstStatus: LoadStatus;
+}
+
+/** This is never better than the status of the main, whose figure is the mean of the legs. */
+function getHigherLegStatus(panel: Panel, panelsById: PanelsById): LoadStatus {
+  const { leg1Watts, leg2Watts, isIncomplete } = calculatePanelLegLoad(panel, panelsById);
+  return calculateLegReading(Math.max(leg1Watts, leg2Watts), panel.mainRating, isIncomplete).status;
 }
 
 export function calculatePanelLoad(panel: Panel, panelsById: PanelsById): PanelLoad {
@@ -29,7 +35,9 @@ export function calculatePanelLoad(panel: Panel, panelsById: PanelsById): PanelL
   const main = calculateLegReading(totalWatts / 2, panel.mainRating, isIncomplete);
   const leg1 = calculateLegReading(leg1Watts, panel.mainRating, isIncomplete);
   const leg2 = calculateLegReading(leg2Watts, panel.mainRating, isIncomplete);
-  const circuitStatuses = listSuppliedPanels(panel, panelsById).flatMap(({ breakers }) =>
+  const suppliedPanels = listSuppliedPanels(panel, panelsById);
+  const higherLegStatuses = suppliedPanels.map((suppliedPanel) => getHigherLegStatus(suppliedPanel, panelsById));
+  const circuitStatuses = suppliedPanels.flatMap(({ breakers }) =>
     breakers.map((breaker) => calculateCircuitLoad(breaker, panelsById).status),
   );
   return {
@@ -45,6 +53,6 @@ export function calculatePanelLoad(panel: Panel, panelsById: PanelsById): PanelL
     leg2Status: leg2.status,
     redCircuitCount: circuitStatuses.filter((status) => status === 'red').length,
     yellowCircuitCount: circuitStatuses.filter((status) => status === 'yellow').length,
-    worstStatus: getWorstStatus([main.status, leg1.status, leg2.status, ...circuitStatuses]),
+    worstStatus: getWorstStatus([...higherLegStatuses, ...circuitStatuses]),
   };
 }

@@ -39,5 +39,7 @@ export function describeWorstStatus(load: PanelLoad): StatusMessage {
   if (status === 'unknown') return { status, text: getStatusLabel(status) };
   if (load.mainStatus === status) return describeStatus('Main', status, load.mainPct);
   const circuitCount = status === 'red' ? load.redCircuitCount : load.yellowCircuitCount;
-  return circuitCount > 0 ? describeStatus(formatInteger(circuitCount), status) : describeHigherLeg(load);
+  if (circuitCount > 0) return describeStatus(formatInteger(circuitCount), status);
+  const higherLeg = describeHigherLeg(load);
+  return higherLeg.status === status ? higherLeg : describeStatus('Subpanel', status);
 }

@@ -6,7 +6,7 @@ import { MAX_LABEL_LENGTH } from './limits';
 import { createPanel, insertPanels } from './panelEdits';
 import type { Breaker, Panel, PanelsById } from './panelSchema';
 import { getPlacement, type Placement } from './placement';
-import { requireBreaker } from './records';
+import { patchPanel, requireBreaker } from './records';
 
 export type SubpanelChoice =
   { kind: 'none' } | { kind: 'existing'; panelId: string } | { kind: 'new'; slotCount: number };
@@ -74,6 +74,13 @@ function resolveSubpanel(draft: BreakerDraft, createId: CreateId): { subpanelId:
   return { subpanelId: newPanel.id, newPanel };
 }
 
+/** A panel that becomes a subpanel must not keep saying that it serves the whole home, if it is later disconnected. */
+function resetWholeHomeAnswer(panelsById: PanelsById, subpanelId: string): PanelsById {
+  const answers = panelsById[subpanelId]?.serviceLoadInput;
+  if (!answers?.servesWholeHome) return panelsById;
+  return patchPanel(panelsById, subpanelId, { serviceLoadInput: { ...answers, servesWholeHome: null } });
+}
+
 /** Adds or replaces a breaker. When `draft` splits an existing breaker, the upper circuit keeps its id and devices. */
 export function saveBreakerDraft(
   panelsById: PanelsById,
@@ -100,6 +107,7 @@ export function saveBreakerDraft(
   let result = panelsById;
   if (original) result = removeBreaker(result, { panelId, breakerId: original.id });
   if (newPanel) result = insertPanels(result, [newPanel]);
+  if (subpanelId !== null) result = resetWholeHomeAnswer(result, subpanelId);
   for (const breaker of breakers) result = insertBreaker(result, panelId, breaker);
   return result;
 }

@@ -38,6 +38,11 @@ export function markBreakerSpare(panelsById: PanelsById, path: BreakerPath): Pan
   return patchBreaker(panelsById, path, { isSpare: true });
 }
 
+/** Returns whether nothing is known about what `breaker` feeds. */
+export function isUnmappedBreaker(breaker: Breaker): boolean {
+  return breaker.devices.length === 0 && breaker.subpanelId === null && !breaker.isSpare;
+}
+
 /** Ordinary outlets are wired to 15 A and 20 A circuits. */
 export function isOutletRating(rating: number): boolean {
   return rating === 15 || rating === 20;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { loadCategorySchema, serviceLoadInputSchema } from '../planning/serviceLoadSchema';
+import { loadCategorySchema, homeAnswersSchema } from '../planning/serviceLoadSchema';
 import {
   MAX_DEVICE_WATTS,
   MAX_LABEL_LENGTH,
@@ -67,7 +67,7 @@ export const panelSchema = z.object({
   slotCount: z.int().min(MIN_SLOT_COUNT).max(MAX_SLOT_COUNT).multipleOf(2),
   mainRating: z.literal([...COMMON_MAIN_RATINGS, ...OTHER_MAIN_RATINGS]),
   hasMainBreaker: z.boolean().default(true),
-  serviceLoadInput: serviceLoadInputSchema.nullable().default(null),
+  serviceLoadInput: homeAnswersSchema.nullable().default(null),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
   breakers: z.array(breakerSchema),

@@ -124,7 +124,7 @@ const SAMPLE_ANSWERS: Panel['serviceLoadInput'] = {
   floorAreaSqFt: 1800,
   servesWholeHome: true,
   disconnectRating: null,
-  answeredLoadTypes: ['other'],
+  answeredTopics: ['other'],
   unmappedLoads: [],
 };
 

@@ -8,11 +8,9 @@ import {
   parseAdditionName,
   parseNumberField,
 } from './additionFields';
-import { type BranchCircuit, sizeBranchCircuit } from './branchCircuit';
+import { type BranchCircuit, MIN_RANGE_VA, sizeBranchCircuit } from './branchCircuit';
 import { LOAD_CATEGORIES } from './loadCategories';
 import type { Equipment } from './serviceLoadSchema';
-
-const MIN_RANGE_RULE_VA = 8750;
 
 /** One piece of new equipment on its own breaker. */
 export interface NewCircuit extends Equipment {
@@ -106,7 +104,7 @@ function listCircuits(
       return [createCompressorCircuit(name, 'cooling', getNumber('mca'), getNumber('mocp'))];
     case 'range': {
       const va = getNumber('watts');
-      return [createCircuit({ name, category: 'cooking', va }, va >= MIN_RANGE_RULE_VA ? 'range' : 'noncontinuous')];
+      return [createCircuit({ name, category: 'cooking', va }, va >= MIN_RANGE_VA ? 'range' : 'noncontinuous')];
     }
     case 'dryer':
       return [createCircuit({ name, category: 'dryer', va: getNumber('watts') }, 'noncontinuous')];

@@ -58,7 +58,9 @@ export const ADDITIONS: Record<AdditionKind, AdditionDefinition> = {
 
 /** Returns the typical values of `kind`. A heat pump starts out replacing the central air conditioner. */
 export function createAdditionDraft(kind: AdditionKind, loads: readonly ReviewedLoad[]): AdditionDraft {
-  const airConditioner = loads.find((load) => load.category === 'cooling' && load.voltage === 240);
+  const [airConditioner] = loads
+    .filter((load) => load.category === 'cooling' && load.voltage === 240)
+    .sort((first, second) => second.va - first.va);
   const replacedLoadKeys = kind === 'heatPump' && airConditioner ? [airConditioner.key] : [];
   return additionDraftSchema.parse({ ...ADDITIONS[kind].typicalValues, kind, replacedLoadKeys });
 }

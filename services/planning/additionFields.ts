@@ -1,4 +1,4 @@
-import { parseWatts } from '../devices/powerInput';
+import { AMPS_PATTERN, parseWatts } from '../devices/powerInput';
 import { MAX_NAME_LENGTH } from '../panel/limits';
 import {
   acceptValue,
@@ -11,7 +11,6 @@ import {
 import { type AdditionDraft, ADDITIONS } from './additionDraft';
 import { findBreakerAmps } from './branchCircuit';
 
-const AMPS_PATTERN = /(a|amps?)$/i;
 // The largest household outlet is 50 A, and a charger may use 80% of it.
 const MAX_PLUG_IN_AMPS = 40;
 

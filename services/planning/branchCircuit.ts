@@ -5,6 +5,8 @@ type StandardRating = (typeof STANDARD_RATINGS)[number];
 
 export const CONTINUOUS_LOAD_FACTOR = 1.25;
 const MAX_NONCONTINUOUS_LOAD_PCT = 90;
+/** Smaller cooking equipment is sized as an ordinary appliance. */
+export const MIN_RANGE_VA = 8750;
 const MIN_RANGE_RATING = 40;
 
 /** Copper conductors, thinnest first. `maxBreakerAmps` is the code's fixed limit for small conductors. */

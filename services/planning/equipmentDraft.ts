@@ -1,6 +1,6 @@
 import type { Panel, PanelsById } from '../panel/panelSchema';
 import { findBreaker } from '../panel/records';
-import { reviewHome } from './homeReview';
+import { type ReviewedLoad, reviewHome } from './homeReview';
 import { getTypicalVa, LOAD_CATEGORIES } from './loadCategories';
 import type { EquipmentTarget } from './reviewEdits';
 import { type LoadCategory, loadCategorySchema } from './serviceLoadSchema';
@@ -13,7 +13,7 @@ export interface EquipmentDraft {
 }
 
 /** Names a listed load to edit, a breaker to identify, or the topic of a new unmapped load. */
-export type EquipmentRequest = { loadKey?: string; breakerId?: string; loadType?: string };
+export type EquipmentRequest = { loadKey?: string; breakerId?: string; topic?: string };
 
 export interface EquipmentEdit {
   target: EquipmentTarget;
@@ -29,6 +29,12 @@ function getTypicalDraft(category: LoadCategory | null): EquipmentDraft {
   if (category === null) return EMPTY_DRAFT;
   const { label, presetKey } = LOAD_CATEGORIES[category];
   return { name: label, category, watts: presetKey ? String(getTypicalVa(presetKey)) : '' };
+}
+
+function createDraftFromLoad({ name, category, va, presetKey }: ReviewedLoad): EquipmentDraft {
+  // The HVAC preset's watts are not a nameplate, so they give way to the typical figure of the chosen category.
+  const hasGenericWatts = category === null && presetKey === 'hvac' && va === getTypicalVa('hvac');
+  return { name, category, watts: hasGenericWatts ? '' : String(Math.round(va)) };
 }
 
 /** Fills in the typical name and watts of `category`, except where the user has entered their own. */
@@ -48,7 +54,7 @@ export function startEquipmentEdit(
   panelsById: PanelsById,
   request: EquipmentRequest,
 ): EquipmentEdit | undefined {
-  const { loadKey, breakerId, loadType } = request;
+  const { loadKey, breakerId, topic } = request;
   const allCategories = loadCategorySchema.options;
   if (breakerId !== undefined) {
     const target = { panelId: panel.id, breakerId };
@@ -70,7 +76,7 @@ export function startEquipmentEdit(
     return (
       load && {
         target: load.path,
-        draft: { name: load.name, category: load.category, watts: String(Math.round(load.va)) },
+        draft: createDraftFromLoad(load),
         categoryChoices: allCategories,
         breakerRating: load.breakerRating,
         isNew: false,
@@ -78,13 +84,13 @@ export function startEquipmentEdit(
     );
   }
 
-  const categoryChoices = allCategories.filter((category) => LOAD_CATEGORIES[category].loadType === loadType);
+  const categoryChoices = allCategories.filter((category) => LOAD_CATEGORIES[category].topic === topic);
   const onlyCategory = categoryChoices.length === 1 ? categoryChoices[0] : undefined;
   if (categoryChoices.length === 0) return undefined;
   return {
     target: { panelId: review.panelId, unmappedIndex: review.answers.unmappedLoads.length },
     draft: getTypicalDraft(onlyCategory ?? null),
-    categoryChoices: loadType === 'other' ? allCategories : categoryChoices,
+    categoryChoices: topic === 'other' ? allCategories : categoryChoices,
     breakerRating: null,
     isNew: true,
   };

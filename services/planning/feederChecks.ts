@@ -1,10 +1,13 @@
 import { isContinuousLoad } from '../devices/continuousLoad';
 import { calculateBreakerLegLoad, LEG_VOLTAGE } from '../load/legLoad';
 import { memoizeByReference } from '../memoizeByReference';
-import type { Breaker, PanelsById } from '../panel/panelSchema';
+import { isUnmappedBreaker } from '../panel/breakerEdits';
+import type { Breaker, Device, PanelsById, Voltage } from '../panel/panelSchema';
 import { requirePanel } from '../panel/records';
 import { findFeeder } from '../panel/subpanels';
 import { CONTINUOUS_LOAD_FACTOR } from './branchCircuit';
+import { classifyDevice } from './loadCategories';
+import { CIRCUIT_ALLOWANCE_VA } from './serviceLoad';
 
 export interface FeederCheck {
   panelName: string;
@@ -15,11 +18,16 @@ export interface FeederCheck {
   isPassing: boolean;
 }
 
+function getFeederWatts(device: Device, voltage: Voltage): number {
+  const va = classifyDevice(device, voltage)?.va ?? device.watts;
+  return isContinuousLoad(device) ? va * CONTINUOUS_LOAD_FACTOR : va;
+}
+
+/** A circuit whose devices are not mapped yet gets the code's allowance for a kitchen circuit, instead of zero. */
 const measureConnectedWatts = memoizeByReference((breaker: Breaker) =>
-  breaker.devices.reduce(
-    (sum, device) => sum + device.watts * (isContinuousLoad(device) ? CONTINUOUS_LOAD_FACTOR : 1),
-    0,
-  ),
+  isUnmappedBreaker(breaker)
+    ? CIRCUIT_ALLOWANCE_VA
+    : breaker.devices.reduce((sum, device) => sum + getFeederWatts(device, breaker.voltage), 0),
 );
 
 /** Checks each subpanel from `panelId` up to the top-level panel, with `addedAmps` on its higher leg. */

@@ -1,15 +1,17 @@
+import { isUnmappedBreaker } from '../panel/breakerEdits';
 import { formatSlots, getCircuitName } from '../panel/breakerLabels';
 import type { Breaker, Panel, PanelsById, Voltage } from '../panel/panelSchema';
 import { type BreakerPath, type Circuit, type DevicePath, getBreakerPath } from '../panel/records';
 import { findSubpanel, findTopLevelPanel, listTreeCircuits } from '../panel/subpanels';
 import { formatWatts } from '../text/formatting';
+import { MIN_RANGE_VA } from './branchCircuit';
 import { classifyDevice, LOAD_CATEGORIES } from './loadCategories';
 import {
   type HomeAnswers,
   type LoadCategory,
-  type LoadType,
-  loadTypeSchema,
-  serviceLoadInputSchema,
+  type ReviewTopic,
+  reviewTopicSchema,
+  homeAnswersSchema,
 } from './serviceLoadSchema';
 
 /** Identifies an entry of `unmappedLoads` in the top-level panel. */
@@ -45,14 +47,15 @@ export interface HomeReview {
   loads: ReviewedLoad[];
   /** Double-pole breakers with no device that are not marked spare. */
   unidentifiedBreakers: ReviewedBreaker[];
-  unreadableFeeders: ReviewedBreaker[];
+  /** Feeders whose subpanel is empty or cannot be read. */
+  unmappedFeeders: ReviewedBreaker[];
   /** The topics that a listed load answers. */
-  foundLoadTypes: LoadType[];
-  unansweredLoadTypes: LoadType[];
+  foundTopics: ReviewTopic[];
+  unansweredTopics: ReviewTopic[];
 }
 
 export function getHomeAnswers(panel: Panel): HomeAnswers {
-  return panel.serviceLoadInput ?? serviceLoadInputSchema.parse({});
+  return panel.serviceLoadInput ?? homeAnswersSchema.parse({});
 }
 
 function listDeviceLoads({ panel, breaker }: Circuit): ReviewedLoad[] {
@@ -76,7 +79,8 @@ function listDeviceLoads({ panel, breaker }: Circuit): ReviewedLoad[] {
 function listUnmappedLoads(panel: Panel): ReviewedLoad[] {
   return getHomeAnswers(panel).unmappedLoads.map((equipment, unmappedIndex) => ({
     ...equipment,
-    key: `unmapped:${unmappedIndex}`,
+    // After a deletion shifts the indexes, an old key must not match a different load.
+    key: `unmapped:${unmappedIndex}:${equipment.category}:${equipment.va}`,
     path: { panelId: panel.id, unmappedIndex },
     presetKey: LOAD_CATEGORIES[equipment.category].presetKey,
     voltage: 240,
@@ -94,18 +98,38 @@ function describeBreaker(circuit: Circuit): ReviewedBreaker {
   };
 }
 
-function isUnidentified(breaker: Breaker): boolean {
-  return breaker.poles === 2 && breaker.devices.length === 0 && breaker.subpanelId === null && !breaker.isSpare;
+function feedsUnmappedSubpanel(breaker: Breaker, panelsById: PanelsById): boolean {
+  return breaker.subpanelId !== null && (findSubpanel(breaker, panelsById)?.breakers.length ?? 0) === 0;
 }
 
-/** Returns the topics that `load` answers. */
-function listAnsweredLoadTypes({ category, voltage, isPlanned }: ReviewedLoad): LoadType[] {
-  // A window air conditioner or a bathroom heater says nothing about the home's main system.
-  const isRoomUnit = voltage === 120 && (category === 'cooling' || category === 'roomResistanceHeat');
-  if (category === null || isPlanned || isRoomUnit) return [];
-  if (category === 'heatPump') return ['heating', 'cooling'];
-  // No load answers `other`: only the user knows that nothing else is missing.
-  return [LOAD_CATEGORIES[category].loadType].filter((loadType) => loadType !== 'other');
+/**
+ * Returns the topics that `load` answers by being the home's main equipment of that kind. An oven leaves a cooktop
+ * possible, a heat pump backup heat, and a window air conditioner a central one.
+ */
+export function listAnsweredTopics({ category, va, voltage, presetKey, isPlanned }: ReviewedLoad): ReviewTopic[] {
+  if (isPlanned) return [];
+  switch (category) {
+    case 'cooking':
+      return va >= MIN_RANGE_VA ? ['cooking'] : [];
+    case 'dryer':
+    case 'waterHeater':
+      return [category];
+    case 'cooling':
+    case 'heatPump':
+      return voltage === 240 && presetKey !== 'airHandler' ? ['cooling'] : [];
+    case 'furnaceBlower':
+    case 'centralResistanceHeat':
+    case 'supplementalHeat':
+      return ['heating'];
+    default:
+      return [];
+  }
+}
+
+/** A panel without a main breaker is limited by its disconnect and by its own rating. */
+function getServiceRating({ hasMainBreaker, mainRating }: Panel, { disconnectRating }: HomeAnswers): number | null {
+  if (hasMainBreaker) return mainRating;
+  return disconnectRating === null ? null : Math.min(disconnectRating, mainRating);
 }
 
 /** Collects what the service load needs from the whole home that `panel` belongs to. */
@@ -114,20 +138,20 @@ export function reviewHome(panel: Panel, panelsById: PanelsById): HomeReview {
   const answers = getHomeAnswers(topLevelPanel);
   const circuits = listTreeCircuits(topLevelPanel, panelsById);
   const loads = [...circuits.flatMap(listDeviceLoads), ...listUnmappedLoads(topLevelPanel)];
-  const foundLoadTypes = [...new Set(loads.flatMap(listAnsweredLoadTypes))];
-  const answeredLoadTypes = new Set([...answers.answeredLoadTypes, ...foundLoadTypes]);
+  const foundTopics = [...new Set(loads.flatMap(listAnsweredTopics))];
+  const answeredTopics = new Set([...answers.answeredTopics, ...foundTopics]);
   return {
     panelId: topLevelPanel.id,
     panelName: topLevelPanel.name,
     answers,
-    serviceRating: topLevelPanel.hasMainBreaker ? topLevelPanel.mainRating : answers.disconnectRating,
+    serviceRating: getServiceRating(topLevelPanel, answers),
     loads,
-    unidentifiedBreakers: circuits.filter(({ breaker }) => isUnidentified(breaker)).map(describeBreaker),
-    unreadableFeeders: circuits
-      .filter(({ breaker }) => breaker.subpanelId !== null && !findSubpanel(breaker, panelsById))
+    unidentifiedBreakers: circuits
+      .filter(({ breaker }) => breaker.poles === 2 && isUnmappedBreaker(breaker))
       .map(describeBreaker),
-    foundLoadTypes,
-    unansweredLoadTypes: loadTypeSchema.options.filter((loadType) => !answeredLoadTypes.has(loadType)),
+    unmappedFeeders: circuits.filter(({ breaker }) => feedsUnmappedSubpanel(breaker, panelsById)).map(describeBreaker),
+    foundTopics,
+    unansweredTopics: reviewTopicSchema.options.filter((topic) => !answeredTopics.has(topic)),
   };
 }
 

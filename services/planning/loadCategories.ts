@@ -1,31 +1,40 @@
 import { findPreset, getPreset, type PresetKey } from '../devices/presets';
 import type { Device, Voltage } from '../panel/panelSchema';
-import type { Equipment, LoadCategory, LoadType } from './serviceLoadSchema';
+import type { LoadCategory, ReviewTopic } from './serviceLoadSchema';
 
 const LARGE_CUSTOM_DEVICE_WATTS = 1000;
+
+export const TOPIC_LABELS: Record<ReviewTopic, string> = {
+  cooking: 'Cooking',
+  dryer: 'Dryer',
+  waterHeater: 'Water heater',
+  heating: 'Heating',
+  cooling: 'Cooling',
+  other: 'Other equipment',
+};
 
 interface CategoryDefinition {
   label: string;
   /** The review topic that lists the category. */
-  loadType: LoadType;
+  topic: ReviewTopic;
   /** Supplies the icon and typical figures of equipment that is added in the review. */
   presetKey: PresetKey | null;
 }
 
 export const LOAD_CATEGORIES: Record<LoadCategory, CategoryDefinition> = {
-  cooking: { label: 'Range or oven', loadType: 'cooking', presetKey: 'electricRange' },
-  dryer: { label: 'Dryer', loadType: 'dryer', presetKey: 'dryer' },
-  waterHeater: { label: 'Water heater', loadType: 'waterHeater', presetKey: 'waterHeater' },
-  cooling: { label: 'Air conditioner', loadType: 'cooling', presetKey: 'centralAc' },
-  heatPump: { label: 'Heat pump', loadType: 'heating', presetKey: 'heatPump' },
-  supplementalHeat: { label: 'Backup heat', loadType: 'heating', presetKey: 'heatStrips' },
-  centralResistanceHeat: { label: 'Electric furnace', loadType: 'heating', presetKey: null },
-  roomResistanceHeat: { label: 'Built-in room heater', loadType: 'heating', presetKey: 'baseboardHeater' },
-  furnaceBlower: { label: 'Furnace fan', loadType: 'heating', presetKey: 'gasFurnace' },
-  evse: { label: 'EV charger', loadType: 'other', presetKey: 'evCharger' },
-  appliance: { label: 'Other fixed equipment', loadType: 'other', presetKey: null },
-  continuousAppliance: { label: 'Other, runs for hours', loadType: 'other', presetKey: null },
-  baseLoad: { label: 'Portable or lighting', loadType: 'other', presetKey: null },
+  cooking: { label: 'Range or oven', topic: 'cooking', presetKey: 'electricRange' },
+  dryer: { label: 'Dryer', topic: 'dryer', presetKey: 'dryer' },
+  waterHeater: { label: 'Water heater', topic: 'waterHeater', presetKey: 'waterHeater' },
+  cooling: { label: 'Air conditioner', topic: 'cooling', presetKey: 'centralAc' },
+  heatPump: { label: 'Heat pump', topic: 'heating', presetKey: 'heatPump' },
+  supplementalHeat: { label: 'Backup heat', topic: 'heating', presetKey: 'heatStrips' },
+  centralResistanceHeat: { label: 'Electric furnace', topic: 'heating', presetKey: null },
+  roomResistanceHeat: { label: 'Built-in room heater', topic: 'heating', presetKey: 'baseboardHeater' },
+  furnaceBlower: { label: 'Furnace fan', topic: 'heating', presetKey: 'gasFurnace' },
+  evse: { label: 'EV charger', topic: 'other', presetKey: 'evCharger' },
+  appliance: { label: 'Other fixed equipment', topic: 'other', presetKey: null },
+  continuousAppliance: { label: 'Other, runs for hours', topic: 'other', presetKey: null },
+  baseLoad: { label: 'Portable or lighting', topic: 'other', presetKey: null },
 };
 
 /** The presets that are fixed equipment. `nameplateVa` is given where it exceeds the preset's running watts. */
@@ -59,6 +68,11 @@ const FIXED_PRESETS: Partial<Record<PresetKey, { category: LoadCategory | null; 
   hotTub: { category: 'appliance' },
 };
 
+export function isFixedPreset(presetKey: string | null): boolean {
+  const preset = findPreset(presetKey);
+  return preset !== undefined && preset.key in FIXED_PRESETS;
+}
+
 function isLargeCustomDevice(device: Device): boolean {
   return !findPreset(device.presetKey) && device.watts >= LARGE_CUSTOM_DEVICE_WATTS;
 }
@@ -82,26 +96,4 @@ export function classifyDevice(
 
 export function getTypicalVa(presetKey: PresetKey): number {
   return FIXED_PRESETS[presetKey]?.nameplateVa ?? getPreset(presetKey).watts;
-}
-
-/** A range rarely has every element on, whatever its size. A motor runs at a fixed share of its nameplate. */
-function estimateRunningWatts({ category, va }: Equipment, presetKey: PresetKey | null): number {
-  if (presetKey === null) return va;
-  const { watts } = getPreset(presetKey);
-  return category === 'cooking' ? Math.min(va, watts) : Math.ceil((va * watts) / getTypicalVa(presetKey));
-}
-
-/** The device simulates running watts, and keeps the nameplate for the service load. */
-export function createEquipmentDevice(id: string, equipment: Equipment, presetKey: PresetKey | null): Device {
-  const { name, category, va } = equipment;
-  return {
-    id,
-    name,
-    watts: estimateRunningWatts(equipment, presetKey),
-    on: true,
-    presetKey,
-    room: '',
-    loadCategory: category,
-    nameplateVa: va,
-  };
 }

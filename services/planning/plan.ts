@@ -8,7 +8,7 @@ import { checkFeeders, type FeederCheck } from './feederChecks';
 import { reviewHome } from './homeReview';
 import { listMissingAnswers } from './missingAnswers';
 import { getPoleCount, listReplacedLoads, placeCircuits, removeLoads } from './planSpace';
-import { calculateServiceCapacity, findService, type Service, type ServiceCapacity } from './serviceCapacity';
+import { calculateServiceCapacity, findService, type ElectricalService, type ServiceCapacity } from './serviceCapacity';
 
 /** The current limits that chargers commonly offer, in ascending order. */
 export const CHARGER_SETTINGS = [12, 16, 24, 32, 40, 48, 64, 80];
@@ -66,7 +66,7 @@ export function evaluatePlan(panel: Panel, panelsById: PanelsById, addition: Add
   const keptLoads = review.loads.filter((load) => !replacedLoads.includes(load));
   const panelsAfterRemoval = removeLoads(panelsById, replacedLoads);
 
-  function checkCapacity(service: Service, circuits: readonly NewCircuit[]): CapacityChecks {
+  function checkCapacity(service: ElectricalService, circuits: readonly NewCircuit[]): CapacityChecks {
     const newLoads = circuits.map((circuit) => ({ ...circuit, isPlanned: true }));
     const addedAmps = circuits.reduce((sum, circuit) => sum + circuit.sizing.requiredAmps, 0);
     return {
@@ -75,7 +75,7 @@ export function evaluatePlan(panel: Panel, panelsById: PanelsById, addition: Add
     };
   }
 
-  function evaluateCapacity(service: Service): CapacityFinding {
+  function evaluateCapacity(service: ElectricalService): CapacityFinding {
     const finding = {
       ...checkCapacity(service, addition.circuits),
       ampsBefore: calculateServiceCapacity(service, review.loads).highestAmps,

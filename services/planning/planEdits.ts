@@ -9,8 +9,8 @@ import { listPanelTree } from '../panel/subpanels';
 import type { CreateId } from '../services';
 import { truncateText } from '../text/userText';
 import type { Addition } from './addition';
-import { reviewHome } from './homeReview';
-import { createEquipmentDevice } from './loadCategories';
+import { createEquipmentDevice } from './equipmentDevice';
+import { listAnsweredTopics, reviewHome } from './homeReview';
 import { listReplacedLoads, placeCircuits, type PlacedCircuit, removeLoads } from './planSpace';
 import { updateHomeAnswers } from './reviewEdits';
 
@@ -59,10 +59,11 @@ export function insertPlanIntoCopy(
   createId: CreateId,
 ): AppliedPlan {
   const review = reviewHome(requirePanel(panelsById, panelId), panelsById);
+  const replacedLoads = listReplacedLoads(review, addition);
   // A topic that only a replaced load answered stays answered.
-  const answeredLoadTypes = [...new Set([...review.answers.answeredLoadTypes, ...review.foundLoadTypes])];
-  const sourcePanels = updateHomeAnswers(removeLoads(panelsById, listReplacedLoads(review, addition)), review.panelId, {
-    answeredLoadTypes,
+  const answeredTopics = [...new Set([...review.answers.answeredTopics, ...replacedLoads.flatMap(listAnsweredTopics)])];
+  const sourcePanels = updateHomeAnswers(removeLoads(panelsById, replacedLoads), review.panelId, {
+    answeredTopics,
   });
 
   const topLevelPanel = requirePanel(sourcePanels, review.panelId);

@@ -1,4 +1,4 @@
-import { removeBreaker } from '../panel/breakerEdits';
+import { isOutletCircuit, removeBreaker } from '../panel/breakerEdits';
 import { removeDevice } from '../panel/deviceEdits';
 import type { PanelsById } from '../panel/panelSchema';
 import { findPlacementConflict, listAllSlots, type Placement, type SlotLayout } from '../panel/placement';
@@ -21,10 +21,12 @@ export function listReplacedLoads(review: HomeReview, addition: Addition): Revie
   return review.loads.filter((load) => replacedKeys.has(load.key));
 }
 
-function removeLoad(panelsById: PanelsById, { path }: ReviewedLoad): PanelsById {
+function removeLoad(panelsById: PanelsById, { path, category }: ReviewedLoad): PanelsById {
   if ('unmappedIndex' in path) return removeUnmappedLoad(panelsById, path);
   const breaker = requireBreaker(panelsById, path);
-  const isDedicated = breaker.devices.length === 1 && breaker.subpanelId === null;
+  // An outlet circuit can serve outlets that are not mapped. A furnace always has a circuit of its own.
+  const mayHaveOutlets = isOutletCircuit(breaker) && category !== 'furnaceBlower';
+  const isDedicated = breaker.devices.length === 1 && breaker.subpanelId === null && !mayHaveOutlets;
   return isDedicated ? removeBreaker(panelsById, path) : removeDevice(panelsById, path);
 }
 

@@ -2,16 +2,17 @@ import { insertDevice } from '../panel/deviceEdits';
 import type { PanelsById } from '../panel/panelSchema';
 import { type BreakerPath, type DevicePath, patchDevice, patchPanel, requirePanel } from '../panel/records';
 import type { CreateId } from '../services';
+import { createEquipmentDevice } from './equipmentDevice';
 import { getHomeAnswers, type UnmappedLoadPath } from './homeReview';
-import { createEquipmentDevice, LOAD_CATEGORIES } from './loadCategories';
-import { type Equipment, type HomeAnswers, serviceLoadInputSchema } from './serviceLoadSchema';
+import { LOAD_CATEGORIES } from './loadCategories';
+import { type Equipment, type HomeAnswers, homeAnswersSchema } from './serviceLoadSchema';
 
 /** An existing device, a breaker that gets a new device, or an unmapped load. The index after the last adds one. */
 export type EquipmentTarget = DevicePath | BreakerPath | UnmappedLoadPath;
 
 export function updateHomeAnswers(panelsById: PanelsById, panelId: string, patch: Partial<HomeAnswers>): PanelsById {
   const answers = getHomeAnswers(requirePanel(panelsById, panelId));
-  return patchPanel(panelsById, panelId, { serviceLoadInput: serviceLoadInputSchema.parse({ ...answers, ...patch }) });
+  return patchPanel(panelsById, panelId, { serviceLoadInput: homeAnswersSchema.parse({ ...answers, ...patch }) });
 }
 
 export function saveEquipment(

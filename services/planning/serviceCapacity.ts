@@ -15,7 +15,7 @@ const MIN_CHARGER_VA = 7200;
 export type HomeLoad = Pick<ReviewedLoad, 'name' | 'category' | 'va' | 'voltage' | 'isPlanned'>;
 
 /** The figures of a home whose review is complete. */
-export interface Service {
+export interface ElectricalService {
   floorAreaSqFt: number;
   rating: number;
 }
@@ -38,7 +38,7 @@ export interface ServiceCapacity {
 }
 
 /** Returns null until the review is complete. */
-export function findService(review: HomeReview): Service | null {
+export function findService(review: HomeReview): ElectricalService | null {
   const { floorAreaSqFt } = review.answers;
   if (floorAreaSqFt === null || review.serviceRating === null || listMissingAnswers(review).length > 0) return null;
   return { floorAreaSqFt, rating: review.serviceRating };
@@ -57,11 +57,13 @@ function getVerdict(results: readonly MethodResult[]): ServiceCapacity['verdict'
 
 /** Jurisdictions differ on the method, and a homeowner cannot know which applies, so all three are calculated. */
 export function calculateServiceCapacity(
-  { floorAreaSqFt, rating }: Service,
+  { floorAreaSqFt, rating }: ElectricalService,
   homeLoads: readonly HomeLoad[],
 ): ServiceCapacity {
+  // The discount for four or more heaters would also cut an electric furnace, so beside one no heater is counted.
+  const unitCount = homeLoads.some((load) => load.category === 'centralResistanceHeat') ? 0 : 1;
   const results = SERVICE_METHODS.map((method) => {
-    const loads = homeLoads.map((load) => createServiceLoad(load, method));
+    const loads = homeLoads.map((load) => ({ ...createServiceLoad(load, method), unitCount }));
     const { totalVa, lineItems } = calculateServiceLoad(method, { ...MIN_CIRCUIT_COUNTS, floorAreaSqFt, loads });
     // Whole VA first, so that floating-point error cannot lift an exact result to the next amp.
     const amps = Math.ceil(Math.round(totalVa) / SERVICE_VOLTAGE);

@@ -6,7 +6,7 @@ import type { LoadCategory } from './serviceLoadSchema';
 export const SERVICE_METHODS = ['220.82', '220.83', '120.82'] as const;
 export type ServiceMethod = (typeof SERVICE_METHODS)[number];
 
-const CIRCUIT_ALLOWANCE_VA = 1500;
+export const CIRCUIT_ALLOWANCE_VA = 1500;
 const DEMAND_FACTOR_PCT = 40;
 const HEAT_FACTOR_PCT = 65;
 const MULTIPLE_HEATER_FACTOR_PCT = 40;

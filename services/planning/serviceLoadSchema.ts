@@ -21,7 +21,7 @@ export const loadCategorySchema = z.enum([
 ]);
 
 /** The topics of the review. */
-export const loadTypeSchema = z.enum(['cooking', 'dryer', 'waterHeater', 'heating', 'cooling', 'other']);
+export const reviewTopicSchema = z.enum(['cooking', 'dryer', 'waterHeater', 'heating', 'cooling', 'other']);
 
 const equipmentSchema = z.object({
   name: z.string().trim().min(1).max(MAX_NAME_LENGTH),
@@ -29,7 +29,7 @@ const equipmentSchema = z.object({
   va: z.int().min(1).max(MAX_DEVICE_WATTS),
 });
 
-export const serviceLoadInputSchema = z.object({
+export const homeAnswersSchema = z.object({
   floorAreaSqFt: z.int().min(MIN_FLOOR_AREA_SQ_FT).max(MAX_FLOOR_AREA_SQ_FT).nullable().default(null),
   servesWholeHome: z.boolean().nullable().default(null),
   /** The rating of the service disconnect, for a panel without a main breaker. */
@@ -38,12 +38,12 @@ export const serviceLoadInputSchema = z.object({
     .nullable()
     .default(null),
   /** The types answered "gas or none". For `other`, the answer is that nothing else is missing. */
-  answeredLoadTypes: z.array(loadTypeSchema).default([]),
+  answeredTopics: z.array(reviewTopicSchema).default([]),
   /** Equipment that was added in the review and is on no breaker. */
   unmappedLoads: z.array(equipmentSchema).default([]),
 });
 
 export type LoadCategory = z.infer<typeof loadCategorySchema>;
-export type LoadType = z.infer<typeof loadTypeSchema>;
+export type ReviewTopic = z.infer<typeof reviewTopicSchema>;
 export type Equipment = z.infer<typeof equipmentSchema>;
-export type HomeAnswers = z.infer<typeof serviceLoadInputSchema>;
+export type HomeAnswers = z.infer<typeof homeAnswersSchema>;

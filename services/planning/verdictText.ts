@@ -23,8 +23,13 @@ export function describeVerdict({ addition: { nounPhrase }, capacity, space }: P
   if (capacity.service.verdict === 'unlikely') {
     return { tone: 'red', label: 'Unlikely to fit', headline: `Your service is likely too small for ${nounPhrase}` };
   }
-  if (capacity.feederChecks.some((check) => !check.isPassing)) {
-    return { tone: 'red', label: 'Unlikely to fit', headline: `This subpanel’s supply is too small for ${nounPhrase}` };
+  const failedCheck = capacity.feederChecks.find((check) => !check.isPassing);
+  if (failedCheck) {
+    return {
+      tone: 'red',
+      label: 'Unlikely to fit',
+      headline: `The supply to ${failedCheck.panelName} is too small for ${nounPhrase}`,
+    };
   }
   if (capacity.service.verdict === 'borderline') {
     const spaceClause = space.assignedSlots ? '' : ', and the panel is short of slots';
@@ -65,6 +70,6 @@ export function formatServiceAmps({ verdict, lowestAmps, highestAmps }: ServiceC
 export function describePassingMethods({ service }: CapacityFinding): string {
   if (service.verdict === 'likely') return 'Passes all three standard methods';
   if (service.verdict === 'unlikely') return 'Passes none of the three standard methods';
-  const methods = service.results.filter((result) => result.isPassing).map((result) => result.method);
+  const methods = service.results.filter((result) => result.isPassing).map(({ method }) => `“${METHOD_NAMES[method]}”`);
   return `Passes ${methods.length} of 3 standard methods: ${formatList(methods)}`;
 }

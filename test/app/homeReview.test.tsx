@@ -4,7 +4,7 @@ import { buildAnswers, buildApplianceBreaker, buildReviewedPanel } from '../supp
 import { renderApp, tapControl, typeText } from '../support/renderApp';
 
 const WITHOUT_COOKING = {
-  serviceLoadInput: buildAnswers({ answeredLoadTypes: ['dryer', 'waterHeater', 'heating', 'cooling', 'other'] }),
+  serviceLoadInput: buildAnswers({ answeredTopics: ['dryer', 'waterHeater', 'heating', 'cooling', 'other'] }),
 };
 const WITH_EMPTY_BREAKER = { breakers: [buildBreaker({ poles: 2, rating: 30, label: 'Laundry' })] };
 
@@ -91,12 +91,12 @@ test('an identified breaker is listed with its category, nameplate and rating', 
   expect(screen.getByText('Dryer · 5,000 W · 30 A breaker')).toBeOnTheScreen();
 });
 
-test('the HVAC preset is complete once its kind is chosen', async () => {
+test('the HVAC preset takes the typical nameplate of the chosen kind', async () => {
   await openReview({ breakers: [buildApplianceBreaker(1, { name: 'HVAC', presetKey: 'hvac' })] });
 
   await tapControl(/^HVAC, Kind unknown/);
   await tapControl('Heat pump', 'radio');
   await tapControl('Save');
 
-  expectCompleteReview();
+  expect(screen.getByText(/^Heat pump · 5,832 W/)).toBeOnTheScreen();
 });

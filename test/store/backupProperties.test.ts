@@ -3,7 +3,7 @@ import { BACKUP_MESSAGES } from '@/services/backup/backupMessages';
 import { serializeBackup } from '@/services/backup/exportBackup';
 import { calculatePanelLoad } from '@/services/load/panelLoad';
 import { listPanelsByHome } from '@/services/panel/subpanels';
-import { serviceLoadInputSchema } from '@/services/planning/serviceLoadSchema';
+import { homeAnswersSchema } from '@/services/planning/serviceLoadSchema';
 import { loadPanels } from '@/services/storage/loadPanels';
 import { createAppStore } from '@/store/createAppStore';
 import { homeAnswersArbitrary, panelArbitrary, PROPERTY_OPTIONS } from '../support/arbitraries';
@@ -24,7 +24,7 @@ function linkPanels(panels) {
 
 const reviewedPanelArbitrary = fc
   .tuple(panelArbitrary, homeAnswersArbitrary)
-  .map(([panel, answers]) => ({ ...panel, serviceLoadInput: serviceLoadInputSchema.parse(answers) }));
+  .map(([panel, answers]) => ({ ...panel, serviceLoadInput: homeAnswersSchema.parse(answers) }));
 
 const linkedPanelsArbitrary = fc.array(reviewedPanelArbitrary, { minLength: 1, maxLength: 10 }).map(linkPanels);
 

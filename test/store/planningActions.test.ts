@@ -1,3 +1,4 @@
+import { createEmptyDraft } from '@/services/panel/breakerDraft';
 import { findBreaker } from '@/services/panel/records';
 import { reviewHome } from '@/services/planning/homeReview';
 import { createAppStore } from '@/store/createAppStore';
@@ -87,4 +88,14 @@ test.each([
   actions.updateDevice({ ...path, deviceId: id }, { name, room, presetKey, watts });
 
   expect(findBreaker(getPanelsById(), path).devices[0].nameplateVa).toBe(expectedVa);
+});
+
+test('linking a panel as a subpanel withdraws its answer that it serves the whole home', () => {
+  const parent = buildPanel();
+  const { actions, getPanelsById } = createStore([parent, home]);
+  const draft = createEmptyDraft({ slot: 1, poles: 2, slotPosition: null }, 60);
+
+  actions.saveBreaker({ panelId: parent.id }, { ...draft, subpanel: { kind: 'existing', panelId: home.id } });
+
+  expect(getPanelsById()[home.id].serviceLoadInput.servesWholeHome).toBeNull();
 });

@@ -7,7 +7,7 @@ import {
 } from '@/services/panel/sizes';
 import { createAddition } from '@/services/planning/addition';
 import { additionKindSchema, createAdditionDraft } from '@/services/planning/additionDraft';
-import { loadCategorySchema, loadTypeSchema } from '@/services/planning/serviceLoadSchema';
+import { loadCategorySchema, reviewTopicSchema } from '@/services/planning/serviceLoadSchema';
 import { parseName, parseOptionalText } from '@/services/text/fieldInput';
 import { buildBreaker, buildDevice, buildPanel } from './factories';
 import { listSlotViolations } from './invariants';
@@ -48,7 +48,7 @@ export const deviceSettingsArbitrary = fc.record({
 export const homeAnswersArbitrary = fc.record({
   floorAreaSqFt: fc.option(fc.integer({ min: 100, max: 20_000 })),
   servesWholeHome: fc.option(fc.boolean()),
-  answeredLoadTypes: fc.subarray(loadTypeSchema.options),
+  answeredTopics: fc.subarray(reviewTopicSchema.options),
 });
 
 export const equipmentArbitrary = fc.record({

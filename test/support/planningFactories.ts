@@ -7,7 +7,7 @@ export function buildAnswers(overrides = {}) {
     floorAreaSqFt: 1500,
     servesWholeHome: true,
     disconnectRating: null,
-    answeredLoadTypes: ['cooking', 'dryer', 'waterHeater', 'heating', 'cooling', 'other'],
+    answeredTopics: ['cooking', 'dryer', 'waterHeater', 'heating', 'cooling', 'other'],
     unmappedLoads: [],
     ...overrides,
   };

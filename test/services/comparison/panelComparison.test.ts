@@ -69,3 +69,24 @@ test('shows the service load only for a panel whose review is complete', () => {
 
   expect(figures).toContainEqual({ label: 'Service load', first: '38 A', second: 'Not known' });
 });
+
+test('reports a changed nameplate', () => {
+  const { changes } = compareBreakers(
+    [buildBreaker({ devices: [buildDevice()] })],
+    [buildBreaker({ devices: [buildDevice({ nameplateVa: 900 })] })],
+  );
+
+  expect(changes[0].details).toContain('Adds Device (100 W, nameplate 900 W)');
+});
+
+test('does not report the circuits of an unreadable subpanel as removed', () => {
+  const garage = buildPanel({ breakers: [buildBreaker()] });
+
+  const { changes } = compareBreakers(
+    [buildBreaker({ poles: 2, subpanelId: garage.id })],
+    [buildBreaker({ poles: 2, subpanelId: 'unreadable' })],
+    garage,
+  );
+
+  expect(changes).toMatchObject([{ details: ['0 W on → Load unknown'] }]);
+});

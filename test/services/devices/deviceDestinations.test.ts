@@ -83,6 +83,7 @@ test.each([
   [{ rating: 30 }, false],
   [{ isSpare: true }, false],
   [{ isPlanned: true }, false],
+  [{ devices: [buildDevice({ presetKey: 'dishwasher' })] }, false],
 ])('for a breaker with %j, hasOutlets is %j', (fields, hasOutlets) => {
   expect(listDestinations({ home: [buildSource(), buildBreaker(fields)] })).toMatchObject([{ hasOutlets }]);
 });

@@ -118,3 +118,24 @@ test.each([
 
   expect(getCircuitAdvice(breaker, panelsById).sentence).toContain(expected);
 });
+
+test('names a larger device instead of a refrigerator', () => {
+  const devices = [
+    buildDevice({ name: 'Refrigerator', presetKey: 'refrigerator', watts: 700 }),
+    buildDevice({ name: 'Grill', watts: 1200 }),
+  ];
+
+  expect(getCircuitAdvice(buildBreaker({ rating: 15, devices }), {}).sentence).toMatch(/^Switch off the Grill/);
+});
+
+test('warns about a continuous 120 V load above 80%', () => {
+  const devices = [buildDevice({ presetKey: 'bathFanHeater', watts: 1545 })];
+
+  expect(getCircuitAdvice(buildBreaker({ rating: 15, devices }), {}).sentence).toMatch(/within 80%/);
+});
+
+test('says that a 240 V circuit halves the load of a 120 V device', () => {
+  const devices = [buildDevice({ presetKey: 'toaster' })];
+
+  expect(getCircuitAdvice(buildBreaker({ poles: 2, devices }), {}).sentence).toMatch(/half its real load/);
+});

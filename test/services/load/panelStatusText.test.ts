@@ -40,3 +40,10 @@ test.each([
 test('reports no imbalance when the legs are no worse than the main', () => {
   expect(describeLegImbalance(calculate60AmpLoad('a red main'))).toBeNull();
 });
+
+test('the worst status covers the main of a subpanel', () => {
+  const garage = buildPanel({ id: 'garage', mainRating: 60, breakers: BREAKERS_BY_CONDITION['a red main'] });
+  const home = buildPanel({ breakers: [{ ...buildFeeder('garage'), rating: 100 }] });
+
+  expect(describeWorstStatus(calculatePanelLoad(home, { garage })).text).toBe('Subpanel could trip');
+});

@@ -51,11 +51,23 @@ describe('missing answers', () => {
     ],
     ['the disconnect of a panel without a main', { hasMainBreaker: false }, /main shutoff/],
     ['what an empty double-pole breaker feeds', { breakers: [buildBreaker({ poles: 2 })] }, /1 double-pole breaker/],
-    ['an unreadable subpanel', { breakers: [buildBreaker({ poles: 2, subpanelId: 'missing' })] }, /could not be read/],
+    [
+      'an unreadable subpanel',
+      { breakers: [buildBreaker({ poles: 2, subpanelId: 'missing' })] },
+      /unreadable subpanel/,
+    ],
     ['the kind of the HVAC preset', { breakers: [buildApplianceBreaker(1, { presetKey: 'hvac' })] }, /What kind/],
     ['the kind of a large custom 240 V device', { breakers: [buildApplianceBreaker(1, { watts: 9600 })] }, /What kind/],
   ])('asks for %s', (_title, panelFields, expectedText) => {
     expect(listMissingAnswers(reviewPanel(panelFields))).toEqual([expect.stringMatching(expectedText)]);
+  });
+
+  test('asks for the load of a subpanel that has no breakers', () => {
+    const subpanel = buildPanel();
+
+    const review = reviewPanel({ breakers: [buildBreaker({ poles: 2, subpanelId: subpanel.id })] }, subpanel);
+
+    expect(listMissingAnswers(review)).toEqual(['The load of 1 empty or unreadable subpanel']);
   });
 
   test('accepts a double-pole breaker that is marked spare', () => {
@@ -65,15 +77,17 @@ describe('missing answers', () => {
 
 describe('topics', () => {
   test.each([
-    ['a heat pump', buildApplianceBreaker(1, { presetKey: 'heatPump' }), ['heating', 'cooling']],
+    ['a heat pump', buildApplianceBreaker(1, { presetKey: 'heatPump' }), ['cooling']],
+    ['a wall oven', buildApplianceBreaker(1, { presetKey: 'oven', watts: 3500 }), []],
+    ['a range', buildApplianceBreaker(1, { presetKey: 'electricRange' }), ['cooking']],
     ['a window air conditioner', buildBreaker({ devices: [buildDevice({ presetKey: 'windowAc' })] }), []],
     ['a planned dryer', buildApplianceBreaker(1, { presetKey: 'dryer' }, { isPlanned: true }), []],
     ['a hot tub', buildApplianceBreaker(1, { presetKey: 'hotTub' }), []],
   ])('finds the topics that %s answers', (_title, breaker, expectedTypes) => {
-    expect(reviewPanel({ breakers: [breaker] }).foundLoadTypes).toEqual(expectedTypes);
+    expect(reviewPanel({ breakers: [breaker] }).foundTopics).toEqual(expectedTypes);
   });
 
   test('leaves every topic of a new panel unanswered', () => {
-    expect(reviewPanel({ serviceLoadInput: null }).unansweredLoadTypes).toHaveLength(6);
+    expect(reviewPanel({ serviceLoadInput: null }).unansweredTopics).toHaveLength(6);
   });
 });

@@ -43,6 +43,26 @@ describe('capacity', () => {
     expect(plan.capacity.service.rating).toBe(100);
   });
 
+  test('limits a panel without a main breaker to its own rating', () => {
+    const plan = evaluatePanel({
+      hasMainBreaker: false,
+      mainRating: 100,
+      serviceLoadInput: buildAnswers({ disconnectRating: 200 }),
+    });
+
+    expect(plan.capacity.service.rating).toBe(100);
+  });
+
+  test('does not discount an electric furnace because of three room heaters', () => {
+    const categories = ['centralResistanceHeat', 'roomResistanceHeat', 'roomResistanceHeat', 'roomResistanceHeat'];
+    const devices = categories.map((loadCategory) => buildDevice({ loadCategory, watts: 2500 }));
+
+    const { lineItems } = evaluatePanel({ breakers: [buildBreaker({ poles: 2, devices })] }).capacity.service
+      .results[0];
+
+    expect(lineItems.at(-1)).toMatchObject({ label: 'Electric heat at 65%', va: 6500 });
+  });
+
   test('counts a small 240 V charger as 7,200 VA under the 2023 methods only', () => {
     const { results } = evaluatePanel({}, buildAddition('evCharger', { amps: '16' })).capacity.service;
 
@@ -93,10 +113,10 @@ describe('space', () => {
 });
 
 describe('replacement', () => {
-  function replaceFirstLoad(devices) {
+  function replaceFirstLoad(devices, poles = 2) {
     const panel = buildReviewedPanel({
       slotCount: 4,
-      breakers: [buildBreaker({ slot: 1, poles: 2, devices }), buildBreaker({ slot: 2 })],
+      breakers: [buildBreaker({ slot: 1, poles, devices }), buildBreaker({ slot: 2 })],
     });
     const panelsById = buildPanelsById(panel);
     const replacedLoadKeys = [reviewHome(panel, panelsById).loads[0].key];
@@ -113,6 +133,23 @@ describe('replacement', () => {
     expect(replaceFirstLoad([buildDevice()]).space.assignedSlots).toEqual([1, 3]);
   });
 
+  test('keeps the outlet circuit of a window air conditioner', () => {
+    expect(replaceFirstLoad([buildDevice({ presetKey: 'windowAc' })], 1).space.assignedSlots).toBeNull();
+  });
+
+  test('does not replace another unmapped load after the chosen one is deleted', () => {
+    const unmappedLoads = [
+      { name: 'AC', category: 'cooling', va: 4800 },
+      { name: 'Furnace', category: 'centralResistanceHeat', va: 15_000 },
+    ];
+    const original = buildReviewedPanel({ serviceLoadInput: buildAnswers({ unmappedLoads }) });
+    const addition = buildAddition('heatPump', { replacedLoadKeys: [reviewHome(original, {}).loads[0].key] });
+
+    const plan = evaluatePanel({ serviceLoadInput: buildAnswers({ unmappedLoads: unmappedLoads.slice(1) }) }, addition);
+
+    expect(plan.replacedNames).toEqual([]);
+  });
+
   test('keeps a breaker that serves another device', () => {
     expect(replaceFirstLoad([buildDevice(), buildDevice()]).space.assignedSlots).toBeNull();
   });
@@ -120,7 +157,7 @@ describe('replacement', () => {
 
 describe('from a subpanel', () => {
   function evaluateSubpanel(feederRating, subpanelFields = {}) {
-    const subpanel = buildPanel({ mainRating: 100, ...subpanelFields });
+    const subpanel = buildPanel({ mainRating: 100, breakers: [buildBreaker({ isSpare: true })], ...subpanelFields });
     const home = buildReviewedPanel({
       breakers: [buildBreaker({ poles: 2, rating: feederRating, subpanelId: subpanel.id })],
     });
@@ -142,6 +179,16 @@ describe('from a subpanel', () => {
     const breakers = [buildBreaker({ switchOn: false, devices: [buildDevice({ watts: 600, on: false })] })];
 
     expect(evaluateSubpanel(100, { breakers }).capacity.feederChecks).toMatchObject([{ amps: 65 }]);
+  });
+
+  test('counts fixed equipment at its nameplate', () => {
+    const breakers = [buildApplianceBreaker(1, { presetKey: 'electricRange', watts: 5000 })];
+
+    expect(evaluateSubpanel(100, { breakers }).capacity.feederChecks).toMatchObject([{ amps: 110 }]);
+  });
+
+  test('allows 1,500 VA for a circuit whose devices are not mapped', () => {
+    expect(evaluateSubpanel(100, { breakers: [buildBreaker()] }).capacity.feederChecks).toMatchObject([{ amps: 73 }]);
   });
 
   test('is limited by the subpanel’s own rating', () => {
