@@ -5,6 +5,7 @@ import { AppStoreContext } from '@/hooks/useAppStore';
 import { useFlushOnBackground } from '@/hooks/useFlushOnBackground';
 import type { Services } from '@/services/services';
 import { createAppStore } from '@/store/createAppStore';
+import { OverlayHost } from './common/Overlay';
 import { AppThemeProvider } from './theme/AppThemeProvider';
 import { MotionProvider } from './theme/MotionProvider';
 
@@ -17,7 +18,9 @@ export function AppProviders({ services, children }: PropsWithChildren<{ service
       <GestureHandlerRootView>
         <KeyboardProvider>
           <MotionProvider>
-            <AppThemeProvider>{children}</AppThemeProvider>
+            <AppThemeProvider>
+              <OverlayHost>{children}</OverlayHost>
+            </AppThemeProvider>
           </MotionProvider>
         </KeyboardProvider>
       </GestureHandlerRootView>

@@ -13,6 +13,8 @@ export interface Notice {
 
 export interface AppState {
   panelsById: PanelsById;
+  /** The number of files that were skipped at launch. */
+  unreadablePanelCount: number;
   notices: Notice[];
 }
 

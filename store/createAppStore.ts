@@ -36,7 +36,7 @@ function describeUnreadablePanels(panelCount: number): string {
 function loadSavedPanels(stateStore: StateStore, panelStore: PanelStore, notices: NoticeActions): void {
   try {
     const { panelsById, unreadablePanelCount } = loadPanels(panelStore);
-    stateStore.setState({ panelsById });
+    stateStore.setState({ panelsById, unreadablePanelCount });
     if (unreadablePanelCount > 0) {
       notices.showNotice(describeUnreadablePanels(unreadablePanelCount), { channel: 'storage' });
     }
@@ -47,7 +47,11 @@ function loadSavedPanels(stateStore: StateStore, panelStore: PanelStore, notices
 
 /** Loads the saved panels and starts saving changes. */
 export function createAppStore(services: Services): AppStore {
-  const stateStore = createStore<AppState>(() => ({ panelsById: indexPanelsById([]), notices: [] }));
+  const stateStore = createStore<AppState>(() => ({
+    panelsById: indexPanelsById([]),
+    unreadablePanelCount: 0,
+    notices: [],
+  }));
   const notices = createNoticeActions(stateStore);
   const editContext = createEditContext(stateStore, notices, services.createId);
   loadSavedPanels(stateStore, services.panelStore, notices);

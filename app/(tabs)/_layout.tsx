@@ -13,6 +13,8 @@ export default function TabsLayout(): ReactElement {
     <Tabs
       screenOptions={{
         headerShown: false,
+        // The bar has a fixed height.
+        tabBarAllowFontScaling: false,
         tabBarInactiveTintColor: colors.textMuted,
         tabBarLabelStyle: { fontWeight: '600' },
       }}

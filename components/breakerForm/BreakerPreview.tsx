@@ -44,7 +44,7 @@ function PreviewTile({ draft, savedBreaker, placement }: BreakerPreviewProps & {
 export function BreakerPreview({ draft, savedBreaker }: BreakerPreviewProps): ReactElement {
   const { thinHeight } = useEnclosureMetrics();
   return (
-    <SteelPlate gradient="steel" style={styles.plate}>
+    <SteelPlate style={styles.plate}>
       <View aria-hidden style={[styles.tiles, { height: 2 * (thinHeight + RECESS_PADDING) }]}>
         <Recess style={styles.recess}>
           {listDraftPlacements(draft).map((placement, index) => (

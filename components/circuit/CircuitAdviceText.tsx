@@ -1,5 +1,7 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useBreakerSelector } from '@/hooks/useCircuit';
 import { useScreenNavigation } from '@/hooks/useScreenNavigation';
 import { getCircuitAdvice } from '@/services/load/circuitAdvice';
@@ -35,6 +37,8 @@ export function CircuitAdviceText({ path, status, loadPct }: CircuitAdviceTextPr
   const maxLength = useBreakerSelector(path, getMaxAdviceLength) ?? 0;
   const { width, fontScale } = useContentSize();
   const { openRoute } = useScreenNavigation();
+  const isFocused = useIsFocused();
+  useAnnouncement(isFocused ? advice?.sentence : null);
   if (!advice) return null;
 
   const lineCount = Math.ceil((maxLength * CHARACTER_WIDTH * fontScale) / (width - HORIZONTAL_INSET));
@@ -50,9 +54,7 @@ export function CircuitAdviceText({ path, status, loadPct }: CircuitAdviceTextPr
           <TextButton label="Move it" icon="swap-horizontal" onPress={() => openRoute(moveHref)} />
         )}
       </View>
-      <AppText aria-live="polite" style={{ minHeight: lineCount * TEXT_STYLES.body.lineHeight * fontScale }}>
-        {advice.sentence}
-      </AppText>
+      <AppText style={{ minHeight: lineCount * TEXT_STYLES.body.lineHeight * fontScale }}>{advice.sentence}</AppText>
     </>
   );
 }

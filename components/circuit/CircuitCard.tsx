@@ -24,18 +24,20 @@ export function CircuitCard({ path }: { path: BreakerPath }): ReactElement | nul
 
   const status = getDisplayStatus(breaker, load);
   const color = STATUS_APPEARANCE[status].text;
+  // A four-digit figure needs the width.
+  const hasRating = status !== 'off' && load.circuitAmps < 1000;
   const hasPct = status !== 'off' && status !== 'unknown';
   return (
     <Card style={styles.card}>
       <View style={styles.heading}>
-        <View style={styles.grow}>
-          <AppText variant="title">{getCircuitName(breaker)}</AppText>
-          <AppText variant="caption" color="textMuted">
-            {breaker.rating} A · {breaker.voltage} V · {formatLocation(breaker)}
-          </AppText>
-        </View>
+        <AppText variant="title" style={styles.grow}>
+          {getCircuitName(breaker)}
+        </AppText>
         <Toggle label="Breaker" isOn={breaker.switchOn} onToggle={() => toggleBreaker(path)} />
       </View>
+      <AppText variant="caption" color="textMuted">
+        {breaker.rating} A · {breaker.voltage} V · {formatLocation(breaker)}
+      </AppText>
       <View style={styles.figures}>
         <AppText
           variant={isCompact || load.circuitAmps >= 100 ? 'largeTitle' : 'display'}
@@ -46,7 +48,7 @@ export function CircuitCard({ path }: { path: BreakerPath }): ReactElement | nul
           {formatCircuitAmps(breaker, load)}
         </AppText>
         <AppText color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.grow}>
-          of {breaker.rating} A
+          {hasRating && `of ${breaker.rating} A`}
         </AppText>
         {hasPct && (
           <AppText variant="title" color={color} isTabular maxFontSizeMultiplier={1.2}>
@@ -61,10 +63,10 @@ export function CircuitCard({ path }: { path: BreakerPath }): ReactElement | nul
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingBottom: SPACING.md },
+  card: { gap: 0, paddingTop: 10, paddingBottom: SPACING.md },
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   grow: { flex: 1 },
-  figures: { flexDirection: 'row', alignItems: 'baseline', gap: 6, marginTop: SPACING.md, marginBottom: SPACING.sm },
+  figures: { flexDirection: 'row', alignItems: 'baseline', gap: 6, marginVertical: SPACING.sm },
   // The smaller variant keeps the line height, so that a longer figure moves nothing below it.
   amps: { lineHeight: TEXT_STYLES.display.lineHeight },
 });

@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
+import { Modal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACING } from '../theme/metrics';
 import { createStylesHook } from '../theme/useTheme';
@@ -9,6 +9,7 @@ import { Button } from './Button';
 import type { IconName } from './Icon';
 import { ListGroup } from './ListGroup';
 import { ListRow } from './ListRow';
+import { Overlay } from './Overlay';
 
 const MAX_SHEET_WIDTH = 520;
 
@@ -33,8 +34,18 @@ export function ActionSheet({ title, actions, onClose }: ActionSheetProps): Reac
   const insets = useSafeAreaInsets();
   // On iOS, Paper applies `maxWidth` and `maxHeight` to only one of a surface's two layers, so sizes are explicit.
   const { width, height } = useWindowDimensions();
+  const hasRunActionRef = useRef(false);
+
+  function runAction(action: SheetAction): void {
+    // The second tap of a double tap can arrive before the sheet unmounts.
+    if (hasRunActionRef.current) return;
+    hasRunActionRef.current = true;
+    onClose();
+    action.onPress();
+  }
+
   return (
-    <Portal>
+    <Overlay>
       <Modal
         visible
         onDismiss={onClose}
@@ -58,17 +69,14 @@ export function ActionSheet({ title, actions, onClose }: ActionSheetProps): Reac
                 title={action.label}
                 subtitle={action.description}
                 color={action.isDestructive ? 'red' : 'text'}
-                onPress={() => {
-                  onClose();
-                  action.onPress();
-                }}
+                onPress={() => runAction(action)}
               />
             ))}
           </ListGroup>
           <Button label="Cancel" variant="neutral" onPress={onClose} />
         </ScrollView>
       </Modal>
-    </Portal>
+    </Overlay>
   );
 }
 

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { type StyleProp, StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import type { ColorName } from '../theme/colors';
 import { TEXT_STYLES, type TextVariant } from '../theme/metrics';
+import { useContentSize } from '../theme/useContentSize';
 import { useColors } from '../theme/useTheme';
 
 export interface AppTextProps extends TextProps {
@@ -12,27 +13,27 @@ export interface AppTextProps extends TextProps {
   isTabular?: boolean;
 }
 
-export function AppText({
-  variant = 'body',
-  color = 'text',
-  isCentered,
-  isTabular,
-  style,
-  ...textProps
-}: AppTextProps): ReactElement {
+function scaleTextStyle(style: StyleProp<TextStyle>, scale: number): TextStyle {
+  const { fontSize = 0, lineHeight = 0, ...otherStyles } = StyleSheet.flatten(style);
+  return { ...otherStyles, fontSize: fontSize * scale, lineHeight: lineHeight * scale };
+}
+
+export function AppText(props: AppTextProps): ReactElement {
+  const { variant = 'body', color = 'text', isCentered, isTabular, maxFontSizeMultiplier, style, ...textProps } = props;
   const colors = useColors();
-  return (
-    <Text
-      {...textProps}
-      style={[
-        styles[variant],
-        { color: colors[color] },
-        isCentered && styles.centered,
-        isTabular && styles.tabular,
-        style,
-      ]}
-    />
-  );
+  const { fontScale } = useContentSize();
+  const textStyle = [
+    styles[variant],
+    { color: colors[color] },
+    isCentered && styles.centered,
+    isTabular && styles.tabular,
+    style,
+  ];
+  // Android applies `maxFontSizeMultiplier` to the font size but not to the line height, so the cap is applied here.
+  if (maxFontSizeMultiplier && fontScale > maxFontSizeMultiplier) {
+    return <Text {...textProps} allowFontScaling={false} style={scaleTextStyle(textStyle, maxFontSizeMultiplier)} />;
+  }
+  return <Text {...textProps} style={textStyle} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,10 +1,11 @@
 import { type ReactElement, useEffect } from 'react';
 import { Keyboard, ScrollView, useWindowDimensions } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
+import { Dialog } from 'react-native-paper';
 import { RADIUS, SPACING } from '../theme/metrics';
 import { createStylesHook } from '../theme/useTheme';
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { Overlay } from './Overlay';
 
 interface ConfirmDialogProps {
   title: string;
@@ -25,7 +26,7 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactElement {
     Keyboard.dismiss();
   }, []);
   return (
-    <Portal>
+    <Overlay>
       <Dialog visible onDismiss={onCancel} style={styles.dialog}>
         <ScrollView
           style={{ maxHeight: height * 0.8 }}
@@ -42,7 +43,7 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactElement {
           <Button label={cancelLabel} variant="neutral" onPress={onCancel} />
         </ScrollView>
       </Dialog>
-    </Portal>
+    </Overlay>
   );
 }
 

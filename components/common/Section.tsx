@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { SPACING } from '../theme/metrics';
 import { AppText } from './AppText';
 
@@ -21,6 +22,7 @@ export function SectionTitle({ title }: { title: string }): ReactElement {
 /** A titled group of content or one form field, with an optional line of help below it. */
 export function Section({ title, hint, error, children }: SectionProps): ReactElement {
   const note = error ?? hint;
+  useAnnouncement(error);
   return (
     <View>
       {title !== undefined && <SectionTitle title={title} />}

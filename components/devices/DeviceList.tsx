@@ -30,6 +30,8 @@ export function DeviceList({ panelId, circuits, query }: DeviceListProps): React
   ];
   return (
     <GroupedList
+      // A new query starts at the top, and renders one screen of rows instead of the whole window.
+      key={query}
       groups={groups}
       getRowKey={getPathKey}
       renderRow={(path) =>

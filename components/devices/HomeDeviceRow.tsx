@@ -67,7 +67,10 @@ export const HomeDeviceRow = memo(function HomeDeviceRow({
             onPress={() => openRoute(getCircuitHref(path))}
             style={styles.circuitButton}
           >
-            <StatusBadge status={circuit.status} label={isCompact ? circuit.slots : `Slot ${circuit.slots}`} />
+            <StatusBadge
+              status={circuit.status}
+              label={isCompact && circuit.slots.includes('/') ? circuit.slots : `Slot ${circuit.slots}`}
+            />
           </Touchable>
           <Toggle label={device.name} isOn={device.on} onToggle={() => toggleDevice(path)} />
         </>

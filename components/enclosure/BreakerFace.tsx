@@ -6,9 +6,7 @@ import { formatSlots, getCircuitName, PROTECTION_LABELS } from '@/services/panel
 import type { Breaker } from '@/services/panel/panelSchema';
 import { getSide } from '@/services/panel/placement';
 import { formatAmps } from '@/services/text/formatting';
-import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
-import { RedGlow } from '../load/RedGlow';
 import { MIN_TOUCH_SIZE } from '../theme/metrics';
 import { createStylesHook } from '../theme/useTheme';
 import { BreakerHandle } from './BreakerHandle';
@@ -52,7 +50,6 @@ export function BreakerFace({ breaker, load, isContinuation, onOpen, onToggle }:
       aria-hidden={isContinuation}
       style={[styles.face, getSide(breaker.slot) === 'left' ? styles.leftFace : styles.rightFace]}
     >
-      {isRed && <RedGlow borderRadius={TILE_RADIUS} />}
       <Material gradient={isRed ? 'redBreaker' : baseGradient} shadow="bevel" borderRadius={TILE_RADIUS} />
       {(isRed || breaker.isPlanned) && (
         <View style={[styles.outline, breaker.isPlanned && styles.plannedOutline, isRed && styles.redOutline]} />
@@ -68,9 +65,9 @@ export function BreakerFace({ breaker, load, isContinuation, onOpen, onToggle }:
           color={breaker.switchOn ? 'text' : 'textMuted'}
           numberOfLines={isTall ? 2 * labelLineCount : labelLineCount}
         >
-          <AppText variant="footnote" color="textMuted">
+          <EnclosureText numberOfLines={undefined} color="textMuted">
             {breaker.isPlanned ? `${slots} PLANNED\n` : `${slots} `}
-          </AppText>
+          </EnclosureText>
           {getCircuitName(breaker)}
         </EnclosureText>
         {isContinuation ? (

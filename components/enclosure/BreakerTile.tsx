@@ -3,8 +3,10 @@ import { useActions } from '@/hooks/useAppStore';
 import { useBreaker, useCircuitLoad } from '@/hooks/useCircuit';
 import type { Frame } from '@/services/panel/gridGeometry';
 import type { BreakerPath } from '@/services/panel/records';
+import { RedGlow } from '../load/RedGlow';
 import { BreakerFace } from './BreakerFace';
 import { GridCell } from './GridCell';
+import { TILE_RADIUS } from './useEnclosureMetrics';
 
 interface BreakerTileProps extends BreakerPath, Frame {
   isContinuation: boolean;
@@ -20,14 +22,22 @@ export const BreakerTile = memo(function BreakerTile(props: BreakerTileProps): R
   const { toggleBreaker } = useActions();
   if (!breaker || !load) return null;
   return (
-    <GridCell top={top} height={height} isRaised={load.status === 'red'}>
-      <BreakerFace
-        breaker={breaker}
-        load={load}
-        isContinuation={isContinuation}
-        onOpen={() => onOpen(path)}
-        onToggle={() => toggleBreaker(path)}
-      />
-    </GridCell>
+    <>
+      <GridCell top={top} height={height}>
+        <BreakerFace
+          breaker={breaker}
+          load={load}
+          isContinuation={isContinuation}
+          onOpen={() => onOpen(path)}
+          onToggle={() => toggleBreaker(path)}
+        />
+      </GridCell>
+      {/* Raising the tile itself would reorder it, and a screen reader would lose its focus. */}
+      {load.status === 'red' && (
+        <GridCell top={top} height={height} isRaised>
+          <RedGlow borderRadius={TILE_RADIUS} />
+        </GridCell>
+      )}
+    </>
   );
 });

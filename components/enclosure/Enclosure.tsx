@@ -62,7 +62,6 @@ export function Enclosure({
   return (
     <ScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
       <SteelPlate
-        gradient="tallSteel"
         style={[styles.plate, { marginHorizontal: metrics.borderWidth, paddingHorizontal: metrics.borderWidth }]}
       >
         <MainBreaker panel={panel} />

@@ -1,22 +1,21 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { HARDWARE_COLORS, HARDWARE_SHADOWS } from '../theme/hardware';
+import { GRADIENTS, HARDWARE_COLORS, HARDWARE_SHADOWS } from '../theme/hardware';
 import { RADIUS } from '../theme/metrics';
 import { ColorSchemeContext } from '../theme/useTheme';
-import { Material } from './Material';
 import { Screw } from './Screw';
 import { RECESS_PADDING } from './useEnclosureMetrics';
 
 /** A steel cover with a screw in each corner. Its content uses the dark colors in both themes. */
-export function SteelPlate({
-  gradient,
-  children,
-  ...viewProps
-}: ViewProps & { gradient: 'steel' | 'tallSteel' }): ReactElement {
+export function SteelPlate({ children, ...viewProps }: ViewProps): ReactElement {
   return (
     <ColorSchemeContext value="dark">
       <View {...viewProps}>
-        <Material gradient={gradient} shadow="enclosure" borderRadius={RADIUS.card} />
+        <View style={[styles.layer, styles.clip]}>
+          <LinearGradient {...GRADIENTS.steel} style={styles.strip} />
+        </View>
+        <View style={[styles.layer, styles.edge]} />
         <Screw angleDegrees={35} style={[styles.top, styles.left]} />
         <Screw angleDegrees={-20} style={[styles.top, styles.right]} />
         <Screw angleDegrees={80} style={[styles.bottom, styles.left]} />
@@ -33,6 +32,11 @@ export function Recess({ style, ...viewProps }: ViewProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  layer: { position: 'absolute', inset: 0, borderRadius: RADIUS.card },
+  clip: { overflow: 'hidden' },
+  // iOS rasterizes a gradient at its layout size, tens of megabytes for a tall panel, so a short strip is stretched.
+  strip: { position: 'absolute', top: '45%', width: '100%', height: '10%', transform: [{ scaleY: 11 }] },
+  edge: { boxShadow: HARDWARE_SHADOWS.enclosure },
   top: { position: 'absolute', top: 11 },
   bottom: { position: 'absolute', bottom: 11 },
   left: { left: 8 },

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -18,7 +19,9 @@ function PulsingGlow({ borderRadius }: RedGlowProps): ReactElement {
 /** Surrounds its parent with a glow that pulses at 1 Hz, or is steady under reduce motion. */
 export function RedGlow({ borderRadius }: RedGlowProps): ReactElement {
   const { isReduceMotionEnabled } = useMotion();
-  return isReduceMotionEnabled ? (
+  // Screens below the top one stay mounted, and their glows would be updated in every frame.
+  const isFocused = useIsFocused();
+  return isReduceMotionEnabled || !isFocused ? (
     <View style={[styles.glow, { borderRadius }]} />
   ) : (
     <PulsingGlow borderRadius={borderRadius} />

@@ -34,7 +34,7 @@ export function PanelScreen({ panel, highlightedBreakerId }: PanelScreenProps): 
   );
   return (
     <Screen
-      header={<ScreenHeader title={panel.name} actions={headerActions} />}
+      header={<ScreenHeader title={panel.name} actions={headerActions} actionCount={2} />}
       toolbar={<PanelToolbar panelId={panel.id} />}
     >
       <View style={[styles.summary, { paddingHorizontal: borderWidth }]}>

@@ -22,7 +22,7 @@ export function RenamePanelForm({ panel }: { panel: PanelOutline }): ReactElemen
       <TextField
         label="Name"
         autoFocus
-        selectTextOnFocus
+
         value={nameText}
         onChangeText={setNameText}
         characterLimit={MAX_NAME_LENGTH}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { usePanelSelector } from '@/hooks/usePanel';
 import { useScreenNavigation } from '@/hooks/useScreenNavigation';
@@ -18,7 +18,8 @@ import { createStylesHook } from '../theme/useTheme';
 
 export function PanelCard({ panelId }: { panelId: string }): ReactElement | null {
   const styles = useStyles();
-  const summary = usePanelSelector(panelId, summarizePanel);
+  // The list stays mounted below the screen where the user toggles, and must not delay that screen's frame.
+  const summary = useDeferredValue(usePanelSelector(panelId, summarizePanel));
   const { openRoute } = useScreenNavigation();
   if (!summary) return null;
 

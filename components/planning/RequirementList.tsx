@@ -20,7 +20,7 @@ const REQUIREMENT_ICONS: Record<Requirement['kind'], IconName> = {
 function CheckMark({ isMet }: { isMet: boolean }): ReactElement {
   const { icon, text } = TONES[isMet ? 'green' : 'red'];
   return (
-    <View role="img" aria-label={isMet ? 'Met' : 'Not met'}>
+    <View collapsable={false} role="img" aria-label={isMet ? 'Met' : 'Not met'}>
       <Icon name={icon} color={text} />
     </View>
   );

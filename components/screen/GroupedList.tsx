@@ -90,6 +90,7 @@ export function GroupedList<Row>({
       renderItem={renderItem}
       initialNumToRender={Math.max(2, Math.ceil((height - reservedHeight) / MIN_ROW_HEIGHT))}
       windowSize={5}
+      maxToRenderPerBatch={5}
       renderScrollComponent={isKeyboardAware ? renderKeyboardScrollView : undefined}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

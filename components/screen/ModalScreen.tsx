@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Portal } from 'react-native-paper';
 import { type Edge, SafeAreaProvider } from 'react-native-safe-area-context';
+import { OverlayHost } from '../common/Overlay';
 import { Screen, type ScreenProps } from './Screen';
 import { ScreenHeader } from './ScreenHeader';
 
@@ -15,7 +15,7 @@ interface ModalScreenProps extends Pick<ScreenProps, 'footer' | 'children'> {
 export function ModalScreen({ title, actions, footer, children }: ModalScreenProps): ReactElement {
   return (
     <SafeAreaProvider>
-      <Portal.Host>
+      <OverlayHost>
         <Screen
           header={<ScreenHeader title={title} backLabel="Cancel" actions={actions} />}
           footer={footer}
@@ -23,7 +23,7 @@ export function ModalScreen({ title, actions, footer, children }: ModalScreenPro
         >
           {children}
         </Screen>
-      </Portal.Host>
+      </OverlayHost>
     </SafeAreaProvider>
   );
 }

@@ -1,7 +1,9 @@
 import { useIsFocused } from 'expo-router';
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useActions, useAppSelector } from '@/hooks/useAppStore';
 import type { Notice } from '@/store/appState';
 import { CONTROL_HEIGHT, MIN_TOUCH_SIZE, RADIUS, SPACING, TEXT_STYLES } from '../theme/metrics';
@@ -14,10 +16,7 @@ function NoticeSnackbar({ notice }: { notice: Notice }): ReactElement {
   const { dismissNotice } = useActions();
   const { id, channel, message } = notice;
   const action = notice.action ?? { label: 'Dismiss', onPress: () => dismissNotice(id) };
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   return (
     <Snackbar
@@ -35,13 +34,24 @@ function NoticeSnackbar({ notice }: { notice: Notice }): ReactElement {
 }
 
 /** Every screen has its own outlet, because one at the root would render behind an iOS modal. */
-export function NoticeOutlet(): ReactElement[] | null {
+export function NoticeOutlet(): ReactElement | null {
+  const styles = useStyles();
   const notices = useAppSelector((state) => state.notices);
   const isFocused = useIsFocused();
-  return isFocused ? notices.map((notice) => <NoticeSnackbar key={notice.id} notice={notice} />) : null;
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  if (!isFocused || notices.length === 0) return null;
+  return (
+    <View style={[styles.outlet, isKeyboardVisible && styles.aboveKeyboard]}>
+      {notices.map((notice) => (
+        <NoticeSnackbar key={notice.id} notice={notice} />
+      ))}
+    </View>
+  );
 }
 
 const useStyles = createStylesHook((colors) => ({
+  outlet: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  aboveKeyboard: { justifyContent: 'flex-start' },
   wrapper: { position: 'relative', paddingBottom: 0, paddingHorizontal: SPACING.sm },
   snackbar: {
     minHeight: CONTROL_HEIGHT,

@@ -51,7 +51,7 @@ const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, alignItems: 'center', backgroundColor: colors.background },
   column: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH },
   body: { flex: 1 },
-  overlay: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
+  overlay: { position: 'absolute', inset: 0, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   footer: {
     gap: 10,
     paddingHorizontal: SPACING.lg,

@@ -6,19 +6,25 @@ import { IconButton } from '../common/IconButton';
 import { TextButton } from '../common/TextButton';
 import { MAX_CHROME_FONT_SCALE, SPACING } from '../theme/metrics';
 
+const ACTION_WIDTH = 46;
+const BACK_LABEL_WIDTH = 72;
+
 interface ScreenHeaderProps {
   title: string;
   /** Replaces the back arrow with a text button. */
   backLabel?: string;
   actions?: ReactNode;
+  /** The number of buttons in `actions`, by default 1. */
+  actionCount?: number;
 }
 
-/** The sides share the space beside the title equally, which centers it for as long as it fits. */
-export function ScreenHeader({ title, backLabel, actions }: ScreenHeaderProps): ReactElement {
+export function ScreenHeader({ title, backLabel, actions, actionCount = 1 }: ScreenHeaderProps): ReactElement {
   const { goBack } = useScreenNavigation();
+  // Equal sides keep the title centered.
+  const sideStyle = { width: backLabel === undefined ? actionCount * ACTION_WIDTH : BACK_LABEL_WIDTH };
   return (
     <View style={styles.header}>
-      <View style={[styles.leading, backLabel !== undefined && styles.leadingText]}>
+      <View style={[styles.leading, sideStyle, backLabel !== undefined && styles.leadingText]}>
         {backLabel === undefined ? (
           <IconButton icon="chevron-left" iconSize={32} label="Back" onPress={goBack} />
         ) : (
@@ -34,13 +40,13 @@ export function ScreenHeader({ title, backLabel, actions }: ScreenHeaderProps): 
       >
         {title}
       </AppText>
-      <View style={[styles.trailing, Boolean(actions) && styles.trailingActions]}>{actions}</View>
+      <View style={[styles.trailing, sideStyle]}>{actions}</View>
     </View>
   );
 }
 
 /** The header of a tab's first screen. */
-export function LargeHeader({ title, actions }: Omit<ScreenHeaderProps, 'backLabel'>): ReactElement {
+export function LargeHeader({ title, actions }: Pick<ScreenHeaderProps, 'title' | 'actions'>): ReactElement {
   return (
     <View style={styles.largeHeader}>
       <AppText
@@ -58,11 +64,10 @@ export function LargeHeader({ title, actions }: Omit<ScreenHeaderProps, 'backLab
 
 const styles = StyleSheet.create({
   header: { minHeight: 52, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 10 },
-  leading: { flex: 1, minWidth: 44, alignItems: 'flex-start', left: -SPACING.sm },
-  leadingText: { minWidth: 76, left: 6 },
-  title: { flexShrink: 1 },
-  trailing: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end' },
-  trailingActions: { minWidth: 88 },
+  leading: { alignItems: 'flex-start', left: -SPACING.sm },
+  leadingText: { left: 6 },
+  title: { flex: 1, textAlign: 'center' },
+  trailing: { flexDirection: 'row', justifyContent: 'flex-end' },
   largeHeader: {
     minHeight: 76,
     flexDirection: 'row',

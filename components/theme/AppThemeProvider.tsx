@@ -1,8 +1,9 @@
 import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { useColorScheme } from 'react-native';
+import { useColorScheme, useWindowDimensions } from 'react-native';
 import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme, PaperProvider } from 'react-native-paper';
 import { COLORS_BY_SCHEME, type ColorScheme } from './colors';
+import { ContentSizeContext, getContentSize } from './useContentSize';
 import { ColorSchemeContext } from './useTheme';
 
 function createPaperTheme(scheme: ColorScheme): MD3Theme {
@@ -32,15 +33,18 @@ function createPaperTheme(scheme: ColorScheme): MD3Theme {
   };
 }
 
-/** Applies the system's light or dark setting to the app's components and to Paper. */
+/** Applies the system's color scheme and text size to the app's components and to Paper. */
 export function AppThemeProvider({ children }: PropsWithChildren): ReactElement {
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const windowSize = useWindowDimensions();
   return (
     <ColorSchemeContext value={scheme}>
-      <PaperProvider theme={createPaperTheme(scheme)}>
-        <StatusBar style="auto" />
-        {children}
-      </PaperProvider>
+      <ContentSizeContext value={getContentSize(windowSize)}>
+        <PaperProvider theme={createPaperTheme(scheme)}>
+          <StatusBar style="auto" />
+          {children}
+        </PaperProvider>
+      </ContentSizeContext>
     </ColorSchemeContext>
   );
 }

@@ -2,16 +2,14 @@
 
 const HORIZONTAL = { start: { x: 0, y: 0.5 }, end: { x: 1, y: 0.5 } } as const;
 const DIAGONAL = { start: { x: 0, y: 0.3 }, end: { x: 1, y: 0.7 } } as const;
-const STEEL_STOPS = {
-  colors: ['#59616B', '#3A414A', '#4A525C', '#30363E', '#3F464F'],
-  locations: [0, 0.22, 0.44, 0.7, 1],
-} as const;
 
 /** Props for `LinearGradient`. */
 export const GRADIENTS = {
-  steel: { ...STEEL_STOPS, ...DIAGONAL },
-  // Gradient points are relative to the size, so a diagonal would become vertical on a tall enclosure.
-  tallSteel: { ...STEEL_STOPS, ...HORIZONTAL },
+  steel: {
+    colors: ['#59616B', '#3A414A', '#4A525C', '#30363E', '#3F464F'],
+    locations: [0, 0.22, 0.44, 0.7, 1],
+    ...HORIZONTAL,
+  },
   thumbnail: { colors: ['#59616B', '#30363E'], ...DIAGONAL },
   screw: { colors: ['#D5DAE0', '#69717B'], ...DIAGONAL },
   busBar: { colors: ['#7A4020', '#F0B183', '#C0733F', '#6B3719'], locations: [0, 0.45, 0.65, 1], ...HORIZONTAL },

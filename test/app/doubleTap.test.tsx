@@ -73,6 +73,15 @@ describe('a double tap navigates once', () => {
     expect(getButton('Slot 1, empty')).toBeOnTheScreen();
   });
 
+  test('on Duplicate', async () => {
+    const services = await renderPanel();
+    await tapControl('Actions for Main house');
+
+    await doubleTapControl('Duplicate');
+
+    expect(await readSavedPanels(services)).toHaveLength(2);
+  });
+
   test('on the destination of a breaker', async () => {
     await renderCircuit({}, [buildBreaker({ slot: 2 })]);
     await tapControl('Edit');

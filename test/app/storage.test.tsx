@@ -29,6 +29,7 @@ describe('after a failed save', () => {
 
   test('a notice is shown and announced, and the edit stays on screen', () => {
     expect(screen.getByText(SAVE_FAILURE_NOTICE)).toBeOnTheScreen();
+    await advanceTime(600);
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(SAVE_FAILURE_NOTICE);
     expect(getSwitch('Slot 1 breaker')).not.toBeChecked();
   });
