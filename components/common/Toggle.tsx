@@ -17,7 +17,7 @@ interface ToggleProps {
 /** A switch with a full-size touch target, which the platform switches lack. */
 export function Toggle({ label, isOn, onToggle }: ToggleProps): ReactElement {
   const styles = useStyles();
-  const transitionStyle = useTransitionStyle('transform');
+  const transitionStyle = useTransitionStyle();
   return (
     <Touchable role="switch" label={label} aria-checked={isOn} onPress={onToggle} style={styles.target}>
       <View style={[styles.track, isOn && styles.trackOn]}>

@@ -16,7 +16,7 @@ const HANDLE_TRAVEL = WELL_WIDTH - 2 * WELL_PADDING - HANDLE_WIDTH;
 /** A handle that is on points toward the bus bar. It slides outward when it is switched off. */
 export function BreakerHandle({ breaker }: { breaker: Breaker }): ReactElement {
   const { slot, slotPosition, poles, rating, switchOn, protectionType } = breaker;
-  const transitionStyle = useTransitionStyle('transform');
+  const transitionStyle = useTransitionStyle();
   const isAtRight = switchOn === (getSide(slot) === 'left');
   const isThin = slotPosition === 'A' || (slotPosition === 'B' && poles === 1);
   const hasGrips = poles === 2 && !isThin;

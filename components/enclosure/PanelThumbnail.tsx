@@ -46,7 +46,7 @@ export function PanelThumbnail({ layout, width, height }: PanelThumbnailProps): 
               {
                 top: gridTop + frame.top,
                 height: frame.height,
-                [getSide(tile.slot)]: padding,
+                left: getSide(tile.slot) === 'left' ? padding : width - padding - tileStyle.width,
                 backgroundColor: getTileColor(tile),
               },
             ]}

@@ -1,8 +1,7 @@
-import { type ReactElement, useDeferredValue } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { usePanelSelector } from '@/hooks/usePanel';
+import { usePanelSummary } from '@/hooks/usePanelSummary';
 import { useScreenNavigation } from '@/hooks/useScreenNavigation';
-import { summarizePanel } from '@/services/load/panelSummary';
 import { formatDay, formatDayAndTime } from '@/services/text/dates';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
@@ -18,8 +17,7 @@ import { createStylesHook } from '../theme/useTheme';
 
 export function PanelCard({ panelId }: { panelId: string }): ReactElement | null {
   const styles = useStyles();
-  // The list stays mounted below the screen where the user toggles, and must not delay that screen's frame.
-  const summary = useDeferredValue(usePanelSelector(panelId, summarizePanel));
+  const summary = usePanelSummary(panelId);
   const { openRoute } = useScreenNavigation();
   if (!summary) return null;
 

@@ -55,11 +55,11 @@ export function useMotion(): Motion {
   return motion;
 }
 
-/** Returns the style that animates changes of `property` on the UI thread. */
-export function useTransitionStyle(property: 'transform' | 'width'): CSSTransitionProperties {
+/** Returns the style that animates changes of `transform` on the UI thread. */
+export function useTransitionStyle(): CSSTransitionProperties {
   const { isReduceMotionEnabled } = useMotion();
   return {
-    transitionProperty: property,
+    transitionProperty: 'transform',
     transitionDuration: isReduceMotionEnabled ? 0 : TRANSITION_DURATION_MS,
     transitionTimingFunction: 'ease-out',
   };

@@ -8,7 +8,7 @@ import { isFixedPreset } from '../planning/loadCategories';
 import { isSameRoom } from './rooms';
 
 /** `loadPct` and `status` are what the circuit would have with the moved device switched on. */
-export interface DeviceDestination extends CircuitSummary {
+interface DeviceDestination extends CircuitSummary {
   isSameRoom: boolean;
   /** True if the user can plug a portable device into the circuit today. */
   hasOutlets: boolean;

@@ -10,7 +10,7 @@ export function parseWatts(text: string): FieldResult<number> {
 }
 
 /** The maximum is the whole number of amps that stays within `MAX_DEVICE_WATTS` at `voltage`. */
-export function parseAmps(text: string, voltage: Voltage): FieldResult<number> {
+function parseAmps(text: string, voltage: Voltage): FieldResult<number> {
   const max = Math.floor(MAX_DEVICE_WATTS / voltage);
   return parseDecimalNumber(text, { noun: 'amps', min: MIN_DEVICE_AMPS, max, unitPattern: AMPS_PATTERN });
 }

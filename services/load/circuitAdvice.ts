@@ -13,7 +13,7 @@ const MAX_NAME_LIST_LENGTH = 50;
 /** Switching one of these off can spoil food, flood a basement or freeze pipes. */
 const ESSENTIAL_PRESET_KEYS: (string | null)[] = ['refrigerator', 'freezer', 'sumpPump', 'gasFurnace'];
 
-export interface CircuitAdvice {
+interface CircuitAdvice {
   sentence: string;
   /** The device that `sentence` suggests plugging in elsewhere. */
   movableDeviceId?: string;

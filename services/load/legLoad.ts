@@ -6,7 +6,7 @@ import { getLoadStatus, type LoadStatus } from './loadStatus';
 export const LEG_VOLTAGE = 120;
 
 /** Watts on each 120 V leg. A 240 V load puts half of its watts on each, so a leg's amps are always `watts / 120`. */
-export interface LegLoad {
+interface LegLoad {
   leg1Watts: number;
   leg2Watts: number;
   /** True if an unreadable subpanel is missing from the sums. */
@@ -14,9 +14,9 @@ export interface LegLoad {
 }
 
 /** Returns the watts of a breaker's own devices, or null if no current passes through the breaker. */
-export type MeasureBreaker = (breaker: Breaker) => number | null;
+type MeasureBreaker = (breaker: Breaker) => number | null;
 
-export interface LoadReading {
+interface LoadReading {
   amps: number;
   loadPct: number;
   status: LoadStatus;

@@ -5,7 +5,7 @@ import type { Breaker, Panel } from './panelSchema';
 export const SLOTS_PER_ROW = 2;
 
 export type Side = 'left' | 'right';
-export type SlotHalf = NonNullable<Breaker['slotPosition']>;
+type SlotHalf = NonNullable<Breaker['slotPosition']>;
 
 /** The fields that decide which positions a breaker occupies. */
 export type Placement = Pick<Breaker, 'slot' | 'poles' | 'slotPosition'>;
@@ -17,7 +17,7 @@ export interface SlotLayout<Occupant extends Placement = Placement> {
 }
 
 /** The upper (A) or lower (B) half of a slot. */
-export interface Position {
+interface Position {
   slot: number;
   half: SlotHalf;
 }

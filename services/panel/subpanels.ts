@@ -1,3 +1,4 @@
+import { memoizeByReference } from '../memoizeByReference';
 import type { Breaker, Panel, PanelsById } from './panelSchema';
 import { comparePlacements } from './placement';
 import { type Circuit, getBreakerPath, patchBreaker, sortNewestFirst } from './records';
@@ -21,13 +22,14 @@ function listFeeders(panels: readonly Panel[]): (Circuit & { subpanelId: string 
   );
 }
 
+const indexFeeders = memoizeByReference(
+  (panelsById: PanelsById) =>
+    new Map(listFeeders(Object.values(panelsById)).map(({ subpanelId, ...circuit }) => [subpanelId, circuit])),
+);
+
 /** Returns the circuit that feeds `panelId`. A panel has at most one. */
 export function findFeeder(panelId: string, panelsById: PanelsById): Circuit | undefined {
-  for (const panel of Object.values(panelsById)) {
-    const breaker = panel.breakers.find(({ subpanelId }) => subpanelId === panelId);
-    if (breaker) return { panel, breaker };
-  }
-  return undefined;
+  return indexFeeders(panelsById).get(panelId);
 }
 
 export function findTopLevelPanel(panel: Panel, panelsById: PanelsById): Panel {

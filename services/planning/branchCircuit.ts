@@ -22,7 +22,7 @@ const CONDUCTORS = [
   { awg: '1', conduitAmpacity: 130 },
 ];
 
-export type BranchCircuitInput =
+type BranchCircuitInput =
   | { sizingRule: 'noncontinuous' | 'continuous' | 'range'; va: number; voltage: number }
   | { sizingRule: 'nameplateMcaMocp'; mca: number; mocp: number };
 

@@ -12,7 +12,7 @@ export const SERVICE_VOLTAGE = 240;
 const MIN_CIRCUIT_COUNTS = { smallApplianceCircuitCount: 2, laundryCircuitCount: 1 };
 const MIN_CHARGER_VA = 7200;
 
-export type HomeLoad = Pick<ReviewedLoad, 'name' | 'category' | 'va' | 'voltage' | 'isPlanned'>;
+type HomeLoad = Pick<ReviewedLoad, 'name' | 'category' | 'va' | 'voltage' | 'isPlanned'>;
 
 /** The figures of a home whose review is complete. */
 export interface ElectricalService {

@@ -26,7 +26,7 @@ export interface ServiceLoad {
   unitCount?: number;
 }
 
-export interface ServiceLoadInput {
+interface ServiceLoadInput {
   floorAreaSqFt: number;
   smallApplianceCircuitCount: number;
   laundryCircuitCount: number;

@@ -4,7 +4,7 @@ import { countCharacters, normalizeText } from './userText';
 /** The value of a form field, or the message to show beside it. */
 export type FieldResult<Value> = { value: Value; error: null } | { value: null; error: string };
 
-export interface NumberRule {
+interface NumberRule {
   /** Completes "Enter the …". */
   noun: string;
   min: number;

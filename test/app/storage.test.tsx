@@ -27,7 +27,7 @@ describe('after a failed save', () => {
     await advanceTime(500);
   });
 
-  test('a notice is shown and announced, and the edit stays on screen', () => {
+  test('a notice is shown and announced, and the edit stays on screen', async () => {
     expect(screen.getByText(SAVE_FAILURE_NOTICE)).toBeOnTheScreen();
     await advanceTime(600);
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(SAVE_FAILURE_NOTICE);

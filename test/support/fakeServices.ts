@@ -23,7 +23,7 @@ export function createFakePanelStore(panels = []) {
 }
 
 /** Records each file in `sharedFiles`. Set `isFailing` to make sharing reject. */
-export function createFakeFileSharer() {
+function createFakeFileSharer() {
   return {
     sharedFiles: [],
     isFailing: false,
@@ -41,7 +41,7 @@ export function createPickedFile(content) {
 }
 
 /** Resolves to `pickedFile`. The default, null, is a canceled picker. */
-export function createFakeFilePicker() {
+function createFakeFilePicker() {
   return {
     pickedFile: null,
     async pickFile() {

@@ -14,9 +14,9 @@ const TALL_LETTER_PATTERN = /[A-ZÆØbdfhklt]/;
 const ELLIPSIS = '…';
 
 export const BLACK = grayscale(0);
-export const WHITE = grayscale(1);
+const WHITE = grayscale(1);
 
-export interface TextStyle {
+interface TextStyle {
   font: PDFFont;
   size: number;
 }
