@@ -5,7 +5,7 @@ import { AppText } from '../common/AppText';
 import { ListGroup } from '../common/ListGroup';
 import { Section } from '../common/Section';
 import { PanelThumbnail } from '../enclosure/PanelThumbnail';
-import { SPACING } from '../theme/metrics';
+import { MAX_CHROME_FONT_SCALE, SPACING } from '../theme/metrics';
 
 /** Figures that differ are bold, and equal ones are muted. */
 export function ComparisonTable({ comparison: { summaries, figures } }: { comparison: PanelComparison }): ReactElement {
@@ -17,7 +17,12 @@ export function ComparisonTable({ comparison: { summaries, figures } }: { compar
           {summaries.map(({ name, layout }, index) => (
             <View key={index} style={[styles.cell, styles.heading]}>
               <PanelThumbnail layout={layout} width={48} height={70} />
-              <AppText variant="captionStrong" isCentered style={styles.name}>
+              <AppText
+                maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+                variant="captionStrong"
+                isCentered
+                style={styles.name}
+              >
                 {name}
               </AppText>
             </View>
@@ -30,11 +35,17 @@ export function ComparisonTable({ comparison: { summaries, figures } }: { compar
             aria-label={`${label}: ${first}, ${first === second ? 'the same in both' : `then ${second}`}`}
             style={[styles.row, styles.figureRow]}
           >
-            <AppText variant="caption" color="textMuted" style={styles.labelCell}>
+            <AppText
+              maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+              variant="caption"
+              color="textMuted"
+              style={styles.labelCell}
+            >
               {label}
             </AppText>
             {[first, second].map((figure, index) => (
               <AppText
+                maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
                 key={index}
                 variant={first === second ? 'body' : 'bodyStrong'}
                 color={first === second ? 'textMuted' : 'text'}

@@ -64,9 +64,10 @@ export function LargeHeader({ title, actions }: Pick<ScreenHeaderProps, 'title' 
 
 const styles = StyleSheet.create({
   header: { minHeight: 52, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 10 },
-  leading: { alignItems: 'flex-start', left: -SPACING.sm },
-  leadingText: { left: 6 },
-  title: { flex: 1, textAlign: 'center' },
+  // A long title takes the empty space beside the back arrow before it is truncated.
+  leading: { flexShrink: 100, minWidth: ACTION_WIDTH, alignItems: 'flex-start', left: -SPACING.sm },
+  leadingText: { flexShrink: 0, left: 6 },
+  title: { flexGrow: 1, flexShrink: 1, textAlign: 'center' },
   trailing: { flexDirection: 'row', justifyContent: 'flex-end' },
   largeHeader: {
     minHeight: 76,

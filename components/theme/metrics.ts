@@ -10,7 +10,7 @@ export const MAX_CONTENT_WIDTH = 680;
 /** Lets the last row of a list scroll clear of a snackbar or a floating toolbar. */
 export const LIST_BOTTOM_PADDING = 88;
 
-/** Caps the text size in bars and buttons whose label must stay on one line. */
+/** Caps the text size in bars, buttons and table cells whose text must stay on one line. */
 export const MAX_CHROME_FONT_SCALE = 1.35;
 
 export const TEXT_STYLES = {
