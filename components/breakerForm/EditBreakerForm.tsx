@@ -2,7 +2,6 @@ import { dequal } from 'dequal/lite';
 import { type ReactElement, useState } from 'react';
 import { useActions } from '@/hooks/useAppStore';
 import { useModalForm } from '@/hooks/useModalForm';
-import { popRoute } from '@/hooks/useScreenNavigation';
 import { createDraftFromBreaker, findLabelError } from '@/services/panel/breakerDraft';
 import { formatSlots } from '@/services/panel/breakerLabels';
 import type { Breaker } from '@/services/panel/panelSchema';
@@ -49,10 +48,7 @@ export function EditBreakerForm({ panel, breaker }: Circuit): ReactElement {
   }
 
   function confirmDelete(): void {
-    if (!deleteBreaker(path)) return;
-    form.closeForm();
-    // The screen below the form is the deleted circuit.
-    popRoute();
+    if (deleteBreaker(path)) form.closeForm();
   }
 
   return (
