@@ -4,6 +4,7 @@ import { listSlots } from '../panel/placement';
 import type { BreakerPath, DevicePath } from '../panel/records';
 import { foldText } from '../text/userText';
 import type { IndexedBreaker, IndexedCircuit, IndexedDevice } from './circuitIndex';
+import { containsTerm, createSearchText } from './searchText';
 
 // "slot 7", "breaker 7" and "#7" all mean 7.
 const SLOT_PREFIX_PATTERN = /(?:\b(?:slots?|breaker) ?#?|#)(?=\d)/g;
@@ -21,7 +22,9 @@ interface SearchResult {
   breakerPaths: BreakerPath[];
 }
 
-const getDeviceText = memoizeByReference((device: IndexedDevice) => foldText(`${device.name} ${device.room}`));
+const getDeviceText = memoizeByReference((device: IndexedDevice) =>
+  createSearchText(`${device.name} ${device.room}`, device.presetKey),
+);
 
 const getBreakerKeys = memoizeByReference((breaker: IndexedBreaker) => {
   const slots = formatSlots(breaker).toLowerCase();
@@ -38,7 +41,7 @@ export function splitSearchTerms(query: string): string[] {
 /** A slot number must match whole, so that "1" does not find slot 12. */
 function matchesBreaker(breaker: IndexedBreaker, term: string): boolean {
   const { label, slotNames } = getBreakerKeys(breaker);
-  return label.includes(term) || slotNames.includes(term);
+  return containsTerm(label, term) || slotNames.includes(term);
 }
 
 /** Merges the groups whose rooms differ only in case, accents or white space. */
@@ -60,7 +63,7 @@ export function searchCircuits(circuits: readonly IndexedCircuit[], query: strin
   for (const { panelId, breaker } of circuits) {
     const deviceTerms = terms.filter((term) => !matchesBreaker(breaker, term));
     const devices = breaker.devices.filter((device) =>
-      deviceTerms.every((term) => getDeviceText(device).includes(term)),
+      deviceTerms.every((term) => containsTerm(getDeviceText(device), term)),
     );
     for (const device of devices) {
       const paths = pathsByRoom.get(device.room) ?? [];

@@ -1,7 +1,7 @@
 import type { Voltage } from '../panel/panelSchema';
-import { foldText } from '../text/userText';
 import { splitSearchTerms } from './deviceSearch';
 import { ADDITIONAL_PRESETS, COMMON_PRESETS, type Preset } from './presets';
+import { containsTerm, createSearchText } from './searchText';
 
 /** Returns the non-empty groups of the presets that match `query`. The common presets always come first. */
 export function groupPresets(voltage: Voltage, query: string): { title: string; presets: Preset[] }[] {
@@ -11,7 +11,8 @@ export function groupPresets(voltage: Voltage, query: string): { title: string; 
   function filterPresets(presets: readonly Preset[], suggestedVoltage: Voltage): Preset[] {
     return presets.filter(
       (preset) =>
-        preset.suggestedVoltage === suggestedVoltage && terms.every((term) => foldText(preset.name).includes(term)),
+        preset.suggestedVoltage === suggestedVoltage &&
+        terms.every((term) => containsTerm(createSearchText(preset.name, preset.key), term)),
     );
   }
 
