@@ -37,7 +37,7 @@ export function AboutScreen(): ReactElement {
         />
         <Topic
           title="The formula"
-          text="Amps are watts divided by volts. For a 1,200 W microwave on a 20 A, 120 V circuit:"
+          text="Amps are watts divided by volts. For a 1,200&nbsp;W microwave on a 20&nbsp;A, 120&nbsp;V circuit:"
         >
           <Formula lines={['1,200 W ÷ 120 V = 10.0 A', '10.0 A ÷ 20 A = 50%']} />
         </Topic>

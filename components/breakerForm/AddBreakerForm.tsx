@@ -1,6 +1,6 @@
 import { dequal } from 'dequal/lite';
 import { type ReactElement, useRef, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useActions } from '@/hooks/useAppStore';
 import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { useModalForm } from '@/hooks/useModalForm';
@@ -15,6 +15,7 @@ import type { Panel } from '@/services/panel/panelSchema';
 import type { Placement } from '@/services/panel/placement';
 import { findNextVacancy } from '@/services/panel/vacancies';
 import { Button } from '../common/Button';
+import { IconLabel } from '../common/IconLabel';
 import { FormScreen } from '../forms/FormScreen';
 import { BreakerFields } from './BreakerFields';
 
@@ -23,6 +24,8 @@ const DEFAULT_RATING = 20;
 export function AddBreakerForm({ panel, firstVacancy }: { panel: Panel; firstVacancy: Placement }): ReactElement {
   const [emptyDraft, setEmptyDraft] = useState(() => createEmptyDraft(firstVacancy, DEFAULT_RATING));
   const [draft, setDraft] = useState(emptyDraft);
+  const [confirmation, setConfirmation] = useState<string | null>(null);
+  useAnnouncement(confirmation);
   const isDirty = !dequal(draft, emptyDraft);
   const form = useModalForm(isDirty);
   const isDoubleTap = useDoubleTapGuard();
@@ -48,22 +51,26 @@ export function AddBreakerForm({ panel, firstVacancy }: { panel: Panel; firstVac
     const nextDraft = createEmptyDraft(nextVacancy, draft.rating);
     setEmptyDraft(nextDraft);
     setDraft(nextDraft);
-    AccessibilityInfo.announceForAccessibility(`Saved. Next is slot ${formatSlots(nextVacancy)}.`);
+    setConfirmation(`Saved slot ${formatSlots(draft.placement)}. Next is slot ${formatSlots(nextVacancy)}.`);
   }
 
   return (
     <FormScreen
       title="Add breaker"
+      cancelLabel={confirmation !== null && !isDirty ? 'Done' : undefined}
       form={form}
       canSave={canSave}
       onSave={saveAndClose}
       footer={
-        <Button
-          label={nextVacancy ? 'Save and add next' : 'Save and finish'}
-          variant="tonal"
-          isDisabled={!canSave}
-          onPress={saveAndAddNext}
-        />
+        <>
+          {confirmation !== null && <IconLabel icon="check" label={confirmation} />}
+          <Button
+            label={nextVacancy ? 'Save and add next' : 'Save and finish'}
+            variant="tonal"
+            isDisabled={!canSave}
+            onPress={saveAndAddNext}
+          />
+        </>
       }
       isFooterAboveKeyboard
       scrollResetKey={formatSlots(origin)}

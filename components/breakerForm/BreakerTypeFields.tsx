@@ -36,7 +36,14 @@ function TypeOption({ layout, origin, placement, onChange, type, ...optionProps 
 export function FullSizeTypeField(props: TypeFieldProps): ReactElement {
   const { slot } = props.origin;
   return (
-    <Section title="Type · one handle, or two joined">
+    <Section
+      title="Type · one handle, or two joined"
+      hint={
+        props.origin.slotPosition === null
+          ? undefined
+          : 'This is half of a slot. Thin switches are under “Other sizes and types”.'
+      }
+    >
       <Grid columnCount={2}>
         <TypeOption {...props} type="single" title="Single-pole" description={`120 V · slot ${slot}`} />
         <TypeOption

@@ -62,9 +62,9 @@ export function ActionSheet({ title, actions, onClose }: ActionSheetProps): Reac
             {title}
           </AppText>
           <ListGroup>
-            {actions.map((action) => (
+            {actions.map((action, index) => (
               <ListRow
-                key={action.label}
+                key={index}
                 icon={action.icon}
                 title={action.label}
                 subtitle={action.description}

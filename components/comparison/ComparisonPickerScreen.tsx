@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
-import { useAppSelector } from '@/hooks/useAppStore';
+import { useActions, useAppSelector } from '@/hooks/useAppStore';
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { useScreenNavigation } from '@/hooks/useScreenNavigation';
 import { formatPanelSize } from '@/services/load/panelSummary';
 import { listPanelsByHome } from '@/services/panel/subpanels';
 import { formatDayAndTime } from '@/services/text/dates';
+import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { IconLabel } from '../common/IconLabel';
 import { ListRow } from '../common/ListRow';
@@ -22,6 +24,8 @@ export function ComparisonPickerScreen({ panelId, panelName }: { panelId: string
         updatedAt: panel.updatedAt,
       })),
   );
+  const { duplicatePanel } = useActions();
+  const isDoubleTap = useDoubleTapGuard();
   const { openRoute } = useScreenNavigation();
 
   function openComparison(otherPanelId: string): void {
@@ -48,7 +52,16 @@ export function ComparisonPickerScreen({ panelId, panelName }: { panelId: string
             illustration="compare-horizontal"
             title="Nothing to compare with"
             message="Duplicate this panel and change the copy to try another layout."
-          />
+          >
+            <Button
+              label="Duplicate"
+              icon="content-copy"
+              variant="tonal"
+              onPress={() => {
+                if (!isDoubleTap()) duplicatePanel(panelId);
+              }}
+            />
+          </EmptyState>
         }
       />
     </Screen>

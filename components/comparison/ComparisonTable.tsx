@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PanelComparison } from '@/services/comparison/panelComparison';
+import { formatCount } from '@/services/text/formatting';
 import { AppText } from '../common/AppText';
 import { ListGroup } from '../common/ListGroup';
 import { Section } from '../common/Section';
@@ -8,9 +9,16 @@ import { PanelThumbnail } from '../enclosure/PanelThumbnail';
 import { MAX_CHROME_FONT_SCALE, SPACING } from '../theme/metrics';
 
 /** Figures that differ are bold, and equal ones are muted. */
-export function ComparisonTable({ comparison: { summaries, figures } }: { comparison: PanelComparison }): ReactElement {
+export function ComparisonTable({
+  comparison: { summaries, figures, changes },
+}: {
+  comparison: PanelComparison;
+}): ReactElement {
   return (
-    <Section hint="The service load is the whole home’s calculated amps. It is known once “About your home” is answered, under “Will it fit?”.">
+    <Section
+      title={`Differences in ${formatCount(changes.length, 'circuit')}`}
+      hint="The service load is the whole home’s calculated amps, from the answers in “Will it fit?”."
+    >
       <ListGroup>
         <View style={styles.row}>
           <View style={styles.labelCell} />

@@ -24,6 +24,12 @@ interface BreakerFaceProps {
   onToggle?: () => void;
 }
 
+function formatLabelPrefix(breaker: Breaker): string {
+  const slots = formatSlots(breaker);
+  if (breaker.isPlanned) return `${slots} PLANNED\n`;
+  return breaker.subpanelId === null ? `${slots} ` : `${slots} SUBPANEL\n`;
+}
+
 function describeBreaker(breaker: Breaker, load: CircuitLoad): string {
   const parts = [
     `Slot ${formatSlots(breaker)}`,
@@ -66,7 +72,7 @@ export function BreakerFace({ breaker, load, isContinuation, onOpen, onToggle }:
           numberOfLines={isTall ? 2 * labelLineCount : labelLineCount}
         >
           <EnclosureText numberOfLines={undefined} color="textMuted">
-            {breaker.isPlanned ? `${slots} PLANNED\n` : `${slots} `}
+            {formatLabelPrefix(breaker)}
           </EnclosureText>
           {getCircuitName(breaker)}
         </EnclosureText>

@@ -11,6 +11,7 @@ import { KeyboardScrollView } from './KeyboardScrollView';
 
 interface FormScreenProps extends PropsWithChildren {
   title: string;
+  cancelLabel?: string;
   form: ModalForm;
   canSave: boolean;
   onSave: () => void;
@@ -22,7 +23,17 @@ interface FormScreenProps extends PropsWithChildren {
 
 /** Save is in the header, because the iOS number pad has no return key. */
 export function FormScreen(props: FormScreenProps): ReactElement {
-  const { title, form, canSave, onSave, footer, isFooterAboveKeyboard = false, scrollResetKey, children } = props;
+  const {
+    title,
+    cancelLabel,
+    form,
+    canSave,
+    onSave,
+    footer,
+    isFooterAboveKeyboard = false,
+    scrollResetKey,
+    children,
+  } = props;
   const insets = useSafeAreaInsets();
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
 
@@ -37,6 +48,7 @@ export function FormScreen(props: FormScreenProps): ReactElement {
   return (
     <ModalScreen
       title={title}
+      cancelLabel={cancelLabel}
       actions={<TextButton label="Save" isDisabled={!canSave} onPress={saveOnce} />}
       footer={
         footer && (

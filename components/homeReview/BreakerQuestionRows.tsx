@@ -1,17 +1,32 @@
 import { type ReactElement, useState } from 'react';
 import { useActions } from '@/hooks/useAppStore';
 import { useScreenNavigation } from '@/hooks/useScreenNavigation';
-import type { ReviewedBreaker } from '@/services/planning/homeReview';
+import type { HomeReview, ReviewedBreaker } from '@/services/planning/homeReview';
 import { ActionSheet, type SheetAction } from '../common/ActionSheet';
 import { ListRow } from '../common/ListRow';
-import { getCircuitHref } from '../screen/routes';
+import { getCircuitHref, getPanelHref } from '../screen/routes';
 
-export function UnidentifiedBreakerRow({ breaker }: { breaker: ReviewedBreaker }): ReactElement {
+export function UnidentifiedBreakerRow({
+  review,
+  breaker,
+}: {
+  review: HomeReview;
+  breaker: ReviewedBreaker;
+}): ReactElement {
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const { markBreakerSpare } = useActions();
+  const { markBreakerSpare, saveEquipment, deleteUnmappedLoad } = useActions();
   const { openRoute } = useScreenNavigation();
   const { path, name, description } = breaker;
+  // Moving equipment that was added earlier onto the breaker keeps it from counting twice.
+  const moveActions = review.answers.unmappedLoads.map((equipment, unmappedIndex): SheetAction => ({
+    label: `It’s the ${equipment.name} that I added`,
+    icon: 'link-variant',
+    onPress: () => {
+      if (saveEquipment(path, equipment)) deleteUnmappedLoad({ panelId: review.panelId, unmappedIndex });
+    },
+  }));
   const actions: SheetAction[] = [
+    ...moveActions,
     {
       label: 'Say what it feeds',
       icon: 'power-plug-outline',
@@ -51,10 +66,10 @@ export function UnmappedFeederRow({ breaker }: { breaker: ReviewedBreaker }): Re
     <ListRow
       icon="help"
       color="accent"
-      title="An empty or unreadable subpanel"
+      title={breaker.subpanel ? `Add the breakers in ${breaker.subpanel.name}` : 'A subpanel that could not be read'}
       subtitle={breaker.description}
       hasChevron
-      onPress={() => openRoute(getCircuitHref(breaker.path))}
+      onPress={() => openRoute(breaker.subpanel ? getPanelHref(breaker.subpanel.id) : getCircuitHref(breaker.path))}
     />
   );
 }

@@ -51,21 +51,23 @@ export function EquipmentForm({ edit }: { edit: EquipmentEdit }): ReactElement {
         )
       }
     >
-      <Section
-        title="What is it?"
-        hint={draft.category === 'baseLoad' ? 'These are already allowed for, so it adds nothing.' : undefined}
-      >
-        <ChipGroup>
-          {categoryChoices.map((category) => (
-            <Chip
-              key={category}
-              label={LOAD_CATEGORIES[category].label}
-              isSelected={category === draft.category}
-              onPress={() => changeCategory(category)}
-            />
-          ))}
-        </ChipGroup>
-      </Section>
+      {categoryChoices.length > 1 && (
+        <Section
+          title="What is it?"
+          hint={draft.category === 'baseLoad' ? 'These are already allowed for, so it adds nothing.' : undefined}
+        >
+          <ChipGroup>
+            {categoryChoices.map((category) => (
+              <Chip
+                key={category}
+                label={LOAD_CATEGORIES[category].label}
+                isSelected={category === draft.category}
+                onPress={() => changeCategory(category)}
+              />
+            ))}
+          </ChipGroup>
+        </Section>
+      )}
       <TextField
         label="Name"
         value={draft.name}

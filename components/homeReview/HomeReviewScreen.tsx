@@ -20,7 +20,7 @@ function renderReviewRow(row: ReviewRow, review: HomeReview): ReactElement {
     case 'load':
       return <LoadRow panelId={review.panelId} load={row.load} />;
     case 'unidentifiedBreaker':
-      return <UnidentifiedBreakerRow breaker={row.breaker} />;
+      return <UnidentifiedBreakerRow review={review} breaker={row.breaker} />;
     case 'unmappedFeeder':
       return <UnmappedFeederRow breaker={row.breaker} />;
     case 'addEquipment':

@@ -22,6 +22,7 @@ export function FeederLink({ panelId }: { panelId: string }): ReactElement | nul
     return (
       feeder && {
         ...summarizeCircuit(feeder, panel.id, panelsById),
+        rating: feeder.breaker.rating,
         text: `Fed by slot ${formatSlots(feeder.breaker)} of ${feeder.panel.name}`,
       }
     );
@@ -42,6 +43,9 @@ export function FeederLink({ panelId }: { panelId: string }): ReactElement | nul
         style={styles.text}
       >
         {link.text}
+      </AppText>
+      <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
+        {link.rating} A
       </AppText>
       <LoadPctBadge status={link.status} loadPct={link.loadPct} />
     </Touchable>

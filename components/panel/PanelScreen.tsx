@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import type { PanelOutline } from '@/hooks/usePanel';
 import { useScreenNavigation } from '@/hooks/useScreenNavigation';
 import { getSide } from '@/services/panel/placement';
-import { Callout } from '../common/Callout';
 import { IconButton } from '../common/IconButton';
 import { Enclosure } from '../enclosure/Enclosure';
 import { HighlightRing } from '../enclosure/HighlightRing';
@@ -12,6 +11,7 @@ import { Screen } from '../screen/Screen';
 import { ScreenHeader } from '../screen/ScreenHeader';
 import { SPACING } from '../theme/metrics';
 import { FeederLink } from './FeederLink';
+import { NextStepHint } from './NextStepHint';
 import { PanelMenuButton } from './PanelMenuButton';
 import { PanelToolbar } from './PanelToolbar';
 import { SummaryStrip } from './SummaryStrip';
@@ -40,9 +40,7 @@ export function PanelScreen({ panel, highlightedBreakerId }: PanelScreenProps): 
       <View style={[styles.summary, { paddingHorizontal: borderWidth }]}>
         <SummaryStrip panelId={panel.id} />
         <FeederLink panelId={panel.id} />
-        {panel.breakers.length === 0 && (
-          <Callout icon="gesture-tap" message="Tap a slot to add the breaker that sits there in your real panel." />
-        )}
+        <NextStepHint panelId={panel.id} />
       </View>
       <Enclosure
         panel={panel}

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useActions } from '@/hooks/useAppStore';
-import type { Plan } from '@/services/planning/plan';
+import { hasCapacity, type Plan } from '@/services/planning/plan';
 import { ActionSheet, type SheetAction } from '../common/ActionSheet';
 import { Button } from '../common/Button';
 import { getHighlightHref } from '../screen/routes';
@@ -36,7 +36,11 @@ export function AddPlanButton({ panelId, plan }: { panelId: string; plan: Plan }
   };
   return (
     <>
-      <Button label="Add to panel as planned" onPress={() => setIsMenuOpen(true)} />
+      <Button
+        label="Add to panel as planned"
+        variant={plan.capacity && hasCapacity(plan.capacity) ? 'primary' : 'tonal'}
+        onPress={() => setIsMenuOpen(true)}
+      />
       {isMenuOpen && (
         <ActionSheet
           title="Where should it go?"

@@ -36,7 +36,11 @@ export function AdditionScreen({ panelId, kind, loads }: AdditionScreenProps): R
   const [isReplacing, setIsReplacing] = useState(draft.replacedLoadKeys.length > 0);
   const form = useModalForm(!dequal(draft, submittedDraft));
   const { openRoute } = useScreenNavigation();
-  const isValid = createAddition(draft) !== null;
+  const addition = createAddition(draft);
+  const isValid = addition !== null;
+  const similarLoad = loads.find(
+    ({ category }) => category !== 'appliance' && category === addition?.circuits[0]?.category,
+  );
 
   function changeDraft(patch: Partial<AdditionDraft>): void {
     setDraft({ ...draft, ...patch });
@@ -80,7 +84,7 @@ export function AdditionScreen({ panelId, kind, loads }: AdditionScreenProps): R
             {loads.length > 0 && (
               <SwitchField
                 label="It replaces something"
-                description="That load drops out, and its own breaker’s slots become free."
+                description={`${similarLoad ? `Such as your ${similarLoad.name}. ` : ''}That load drops out, and its own breaker’s slots become free.`}
                 isOn={isReplacing}
                 onChange={changeIsReplacing}
               />

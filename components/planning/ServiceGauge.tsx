@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { CapacityFinding } from '@/services/planning/plan';
-import { formatServiceAmps } from '@/services/planning/verdictText';
+import { explainServiceAmps, formatServiceAmps } from '@/services/planning/verdictText';
 import { AppText } from '../common/AppText';
 import { RADIUS, SPACING } from '../theme/metrics';
 import { createStylesHook } from '../theme/useTheme';
 
 /** The home's calculated load before and after the addition, by the highest method, against the service rating. */
-export function ServiceGauge({ capacity: { service, ampsBefore } }: { capacity: CapacityFinding }): ReactElement {
+export function ServiceGauge({ capacity }: { capacity: CapacityFinding }): ReactElement {
   const styles = useStyles();
+  const { service, ampsBefore } = capacity;
   const { highestAmps, rating } = service;
   const addedAmps = highestAmps - ampsBefore;
   const excessAmps = highestAmps - rating;
@@ -34,13 +35,16 @@ export function ServiceGauge({ capacity: { service, ampsBefore } }: { capacity: 
         <AppText variant="caption" color="textMuted">
           Before {ampsBefore} A
         </AppText>
-        <AppText variant="captionStrong" color="accent">
+        <AppText variant="captionStrong" color={carriedAmps > existingAmps ? 'accent' : 'text'}>
           {addedAmps < 0 ? `Saves ${-addedAmps} A` : `Adds ${addedAmps} A`}
         </AppText>
         <AppText variant="caption" color={excessAmps > 0 ? 'red' : 'textMuted'}>
           {excessAmps > 0 ? `Up to ${excessAmps} A over` : `${rating - highestAmps} A spare`}
         </AppText>
       </View>
+      <AppText variant="caption" color="textMuted">
+        {explainServiceAmps(capacity)}
+      </AppText>
     </View>
   );
 }

@@ -5,9 +5,9 @@ import { listPanelRequirements } from '@/services/planning/planRequirements';
 import { describeAddition, describeVerdict } from '@/services/planning/verdictText';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
+import { Callout } from '../common/Callout';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
-import { IconLabel } from '../common/IconLabel';
 import { SPACING } from '../theme/metrics';
 import { ServiceGauge } from './ServiceGauge';
 
@@ -43,14 +43,14 @@ export function VerdictCard({ plan }: { plan: Plan }): ReactElement {
           {describeAddition(plan)}
         </AppText>
       </View>
+      {unmetRequirements.map(({ detail }) => (
+        <Callout key={detail} tone="red" message={`${detail}.`} />
+      ))}
       {plan.capacity ? (
         <ServiceGauge capacity={plan.capacity} />
       ) : (
         <MissingAnswerList missingAnswers={plan.missingAnswers} />
       )}
-      {unmetRequirements.map(({ detail }) => (
-        <IconLabel key={detail} icon="alert" color="red" label={detail} />
-      ))}
     </Card>
   );
 }

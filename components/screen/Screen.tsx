@@ -58,5 +58,7 @@ const useStyles = createStylesHook((colors) => ({
     paddingTop: SPACING.sm,
     paddingBottom: 14,
     backgroundColor: colors.background,
+    // Fades out the content that scrolls beneath.
+    boxShadow: `0 -6px 6px ${colors.background}`,
   },
 }));

@@ -36,6 +36,8 @@ export interface ReviewedBreaker {
   path: BreakerPath;
   name: string;
   description: string;
+  /** Set for a feeder whose subpanel can be read. */
+  subpanel?: Pick<Panel, 'id' | 'name'>;
 }
 
 export interface HomeReview {
@@ -89,10 +91,12 @@ function listUnmappedLoads(panel: Panel): ReviewedLoad[] {
   }));
 }
 
-function describeBreaker(circuit: Circuit): ReviewedBreaker {
+function describeBreaker(circuit: Circuit, panelsById: PanelsById): ReviewedBreaker {
   const { panel, breaker } = circuit;
+  const subpanel = findSubpanel(breaker, panelsById);
   return {
     path: getBreakerPath(circuit),
+    subpanel: subpanel && { id: subpanel.id, name: subpanel.name },
     name: getCircuitName(breaker),
     description: `${breaker.rating} A breaker in slot ${formatSlots(breaker)} of ${panel.name}`,
   };
@@ -148,8 +152,10 @@ export function reviewHome(panel: Panel, panelsById: PanelsById): HomeReview {
     loads,
     unidentifiedBreakers: circuits
       .filter(({ breaker }) => breaker.poles === 2 && isUnmappedBreaker(breaker))
-      .map(describeBreaker),
-    unmappedFeeders: circuits.filter(({ breaker }) => feedsUnmappedSubpanel(breaker, panelsById)).map(describeBreaker),
+      .map((circuit) => describeBreaker(circuit, panelsById)),
+    unmappedFeeders: circuits
+      .filter(({ breaker }) => feedsUnmappedSubpanel(breaker, panelsById))
+      .map((circuit) => describeBreaker(circuit, panelsById)),
     foundTopics,
     unansweredTopics: reviewTopicSchema.options.filter((topic) => !answeredTopics.has(topic)),
   };

@@ -21,7 +21,6 @@ export function listMissingAnswers(review: HomeReview): string[] {
     [answers.floorAreaSqFt === null, 'Your home’s floor area'],
     [answers.servesWholeHome === null, `Whether ${panelName} serves the whole home`],
     [review.serviceRating === null && answers.servesWholeHome !== false, 'The rating of your main shutoff'],
-    [unmappedFeeders.length > 0, `The load of ${formatCount(unmappedFeeders.length, 'empty or unreadable subpanel')}`],
     [
       unidentifiedBreakers.length > 0,
       `What is on ${formatCount(unidentifiedBreakers.length, 'double-pole breaker')} with no device`,
@@ -30,5 +29,8 @@ export function listMissingAnswers(review: HomeReview): string[] {
     [topicLabels.length > 0, `Your ${formatList(topicLabels)}: electric, gas or none`],
     [unansweredTopics.includes('other'), 'Whether any other fixed equipment is missing'],
   ];
-  return checks.filter(([isMissing]) => isMissing).map(([, text]) => text);
+  const subpanelTexts = unmappedFeeders.map(({ subpanel, description }) =>
+    subpanel ? `The breakers in ${subpanel.name}` : `The unreadable subpanel on the ${description}`,
+  );
+  return [...subpanelTexts, ...checks.filter(([isMissing]) => isMissing).map(([, text]) => text)];
 }

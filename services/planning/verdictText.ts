@@ -67,6 +67,12 @@ export function formatServiceAmps({ verdict, lowestAmps, highestAmps }: ServiceC
   return verdict === 'likely' || lowestAmps === highestAmps ? `${highestAmps} A` : `${lowestAmps}–${highestAmps} A`;
 }
 
+export function explainServiceAmps({ service, ampsBefore }: CapacityFinding): string {
+  if (service.verdict === 'likely') return 'This allows for not everything running at once.';
+  const rangeNote = 'The range covers three standard methods, and the bar shows the highest.';
+  return ampsBefore > service.rating ? `${rangeNote} By at least one, your home is over already.` : rangeNote;
+}
+
 export function describePassingMethods({ service }: CapacityFinding): string {
   if (service.verdict === 'likely') return 'Passes all three standard methods';
   if (service.verdict === 'unlikely') return 'Passes none of the three standard methods';

@@ -22,7 +22,7 @@ async function selectOption(name) {
 async function openSlot(slot) {
   if (screen.queryByText(new RegExp(`^Slot ${slot}[AB]? · `))) return 0;
   const isOtherSlotOpen = screen.queryByText('Add breaker') !== null;
-  if (isOtherSlotOpen) await tapControl('Cancel');
+  if (isOtherSlotOpen) await tapControl('Done');
   await tapControl(`Slot ${slot}, empty`);
   return Number(isOtherSlotOpen) + 1;
 }

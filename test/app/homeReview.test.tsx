@@ -80,6 +80,16 @@ test('an empty double-pole breaker can be marked spare', async () => {
   expectCompleteReview();
 });
 
+test('equipment that was added earlier can be put on an empty breaker', async () => {
+  const unmappedLoads = [{ name: 'Dryer', category: 'dryer', va: 5000 }];
+  await openReview({ ...WITH_EMPTY_BREAKER, serviceLoadInput: buildAnswers({ unmappedLoads }) });
+
+  await tapControl(/^Laundry/);
+  await tapControl('It’s the Dryer that I added');
+
+  expect(screen.getByText(/^5,000 W/)).toHaveTextContent('5,000 W · 30 A breaker');
+});
+
 test('an identified breaker is listed with its category, nameplate and rating', async () => {
   await openReview(WITH_EMPTY_BREAKER);
 
@@ -92,7 +102,7 @@ test('an identified breaker is listed with its category, nameplate and rating', 
 });
 
 test('the HVAC preset takes the typical nameplate of the chosen kind', async () => {
-  await openReview({ breakers: [buildApplianceBreaker(1, { name: 'HVAC', presetKey: 'hvac' })] });
+  await openReview({ breakers: [buildApplianceBreaker(1, { name: 'HVAC', presetKey: 'hvac', watts: 3500 })] });
 
   await tapControl(/^HVAC, Kind unknown/);
   await tapControl('Heat pump', 'radio');

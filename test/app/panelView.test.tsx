@@ -20,18 +20,21 @@ test('tapping a handle switches the breaker off and removes its load from the to
 });
 
 test.each([
-  ['green', 1200, '50%', '#3DD68C'],
-  ['yellow', 1680, '70%', '#FFC53D'],
-  ['red', 3000, '100%', '#FF6B61'],
-])('the bar of a 20 A breaker is %s at %i W and %s wide', async (_status, watts, width, backgroundColor) => {
-  await renderPanel({ breakers: [buildLoadedBreaker(1, watts)] });
+  ['green', 1200, '-50%', '#3DD68C'],
+  ['yellow', 1680, '-30%', '#FFC53D'],
+  ['red', 3000, '0%', '#FF6B61'],
+])(
+  'the bar of a 20 A breaker is %s at %i W, with its fill offset by %s',
+  async (_status, watts, translateX, backgroundColor) => {
+    await renderPanel({ breakers: [buildLoadedBreaker(1, watts)] });
 
-  // The bar is decorative. Its fill is the only part of the tile that has a relative width.
-  const fill = getButton(/^Slot 1,/).find(
-    ({ type, props }) => type === 'View' && /%$/.test(StyleSheet.flatten(props.style)?.width),
-  );
-  expect(fill).toHaveStyle({ width, backgroundColor });
-});
+    // The bar is decorative. Its fill is the only part of the tile that has a transform.
+    const fill = getButton(/^Slot 1,/).find(
+      ({ type, props }) => type === 'View' && StyleSheet.flatten(props.style)?.transform !== undefined,
+    );
+    expect(fill).toHaveStyle({ transform: [{ translateX }], backgroundColor });
+  },
+);
 
 describe('summary counts', () => {
   const breakers = [buildLoadedBreaker(1, 2280), buildLoadedBreaker(2, 1680), buildLoadedBreaker(7, 2160)];

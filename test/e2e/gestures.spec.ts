@@ -41,7 +41,7 @@ test('a double click on Save creates one panel', async ({ page }) => {
 
   await page.getByRole('button', { name: 'Save' }).dblclick();
 
-  await expect(page.getByRole('button', { name: 'Slot 1, empty' })).toBeVisible();
+  await expect(page.getByLabel('Slot 1, empty')).toHaveCount(1);
   await expect.poll(() => listSavedPanelNames(page)).toEqual(['Cabin', 'Main house']);
 });
 
@@ -52,7 +52,7 @@ test('a double click on "Save and add next" creates one breaker', async ({ page 
 
   await page.getByRole('button', { name: 'Save and add next' }).dblclick();
 
-  await tapControls(page, 'Cancel');
+  await tapControls(page, 'Done');
   await expect(page.getByRole('button', { name: /^Slot 19, Attic,/ })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Slot 21, empty' })).toBeVisible();
 });

@@ -63,11 +63,11 @@ describe('missing answers', () => {
   });
 
   test('asks for the load of a subpanel that has no breakers', () => {
-    const subpanel = buildPanel();
+    const subpanel = buildPanel({ name: 'Garage' });
 
     const review = reviewPanel({ breakers: [buildBreaker({ poles: 2, subpanelId: subpanel.id })] }, subpanel);
 
-    expect(listMissingAnswers(review)).toEqual(['The load of 1 empty or unreadable subpanel']);
+    expect(listMissingAnswers(review)).toEqual(['The breakers in Garage']);
   });
 
   test('accepts a double-pole breaker that is marked spare', () => {
