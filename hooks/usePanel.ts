@@ -3,6 +3,7 @@ import { getRemainingPanelCount, type PanelSettings } from '@/services/panel/pan
 import type { Panel, PanelsById } from '@/services/panel/panelSchema';
 import { getPlacement, type Placement, type SlotLayout } from '@/services/panel/placement';
 import { useAppSelector } from './useAppStore';
+import { useDeferredWhileHidden } from './useDeferredWhileHidden';
 
 /** The part of a panel that no toggle changes. */
 export interface PanelOutline extends PanelSettings, SlotLayout<Placement & { id: string }> {
@@ -36,7 +37,7 @@ export function usePanelOutline(panelId: string): PanelOutline | undefined {
 }
 
 export function usePanelLoad(panelId: string): PanelLoad | undefined {
-  return usePanelSelector(panelId, calculatePanelLoad);
+  return useDeferredWhileHidden(usePanelSelector(panelId, calculatePanelLoad));
 }
 
 export function useRemainingPanelCount(): number {

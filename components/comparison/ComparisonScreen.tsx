@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import type { CircuitChange } from '@/services/comparison/circuitChanges';
 import type { PanelComparison } from '@/services/comparison/panelComparison';
 import { AppText } from '../common/AppText';
-import { EmptyState } from '../common/EmptyState';
 import type { IconName } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
 import { GroupedList } from '../screen/GroupedList';
@@ -41,9 +40,6 @@ export function ComparisonScreen({ comparison }: { comparison: PanelComparison }
         )}
         reservedHeight={RESERVED_HEIGHT}
         ListHeaderComponent={<ComparisonTable comparison={comparison} />}
-        ListEmptyComponent={
-          <EmptyState illustration="equal" title="Same circuits" message="Every breaker and device matches." />
-        }
       />
     </Screen>
   );

@@ -16,7 +16,11 @@ export function ComparisonTable({
 }): ReactElement {
   return (
     <Section
-      title={`Differences in ${formatCount(changes.length, 'circuit')}`}
+      title={
+        changes.length === 0
+          ? 'Every breaker and device matches'
+          : `Differences in ${formatCount(changes.length, 'circuit')}`
+      }
       hint="The service load is the whole home’s calculated amps, from the answers in “Will it fit?”."
     >
       <ListGroup>

@@ -7,6 +7,9 @@ import { GroupedList, type RowGroup } from '../screen/GroupedList';
 import { BreakerResultRow } from './BreakerResultRow';
 import { HomeDeviceRow } from './HomeDeviceRow';
 
+/** The least height that the header, summary, search field and tab bar take from the list. */
+const RESERVED_HEIGHT = 260;
+
 interface DeviceListProps {
   panelId: string;
   circuits: IndexedCircuit[];
@@ -42,6 +45,7 @@ export function DeviceList({ panelId, circuits, query }: DeviceListProps): React
         )
       }
       isKeyboardAware
+      reservedHeight={RESERVED_HEIGHT}
       ListEmptyComponent={
         isSearching ? (
           <EmptyState

@@ -53,7 +53,7 @@ export const HomeDeviceRow = memo(function HomeDeviceRow({
   ];
   return (
     <ListRow
-      icon={isCompact ? undefined : getDeviceIcon(device.presetKey)}
+      icon={isCompact || isSearchResult ? undefined : getDeviceIcon(device.presetKey)}
       title={device.name}
       subtitle={subtitleParts.filter(Boolean).join(' · ')}
       detail={isSearchResult && <IconLabel icon="crosshairs-gps" color="accent" label="Show in panel" />}

@@ -7,12 +7,13 @@ import type { Breaker } from '@/services/panel/panelSchema';
 import { getSide } from '@/services/panel/placement';
 import { formatAmps } from '@/services/text/formatting';
 import { Touchable } from '../common/Touchable';
+import { HARDWARE_COLORS } from '../theme/hardware';
 import { MIN_TOUCH_SIZE } from '../theme/metrics';
 import { createStylesHook } from '../theme/useTheme';
 import { BreakerHandle } from './BreakerHandle';
 import { BreakerReadout } from './BreakerReadout';
 import { EnclosureText } from './EnclosureText';
-import { Material } from './Material';
+import { BeveledMaterial } from './Material';
 import { TILE_RADIUS, TILE_TEXT_PADDING, useEnclosureMetrics } from './useEnclosureMetrics';
 
 interface BreakerFaceProps {
@@ -56,7 +57,7 @@ export function BreakerFace({ breaker, load, isContinuation, onOpen, onToggle }:
       aria-hidden={isContinuation}
       style={[styles.face, getSide(breaker.slot) === 'left' ? styles.leftFace : styles.rightFace]}
     >
-      <Material gradient={isRed ? 'redBreaker' : baseGradient} shadow="bevel" borderRadius={TILE_RADIUS} />
+      <BeveledMaterial gradient={isRed ? 'redBreaker' : baseGradient} borderRadius={TILE_RADIUS} />
       {(isRed || breaker.isPlanned) && (
         <View style={[styles.outline, breaker.isPlanned && styles.plannedOutline, isRed && styles.redOutline]} />
       )}
@@ -97,7 +98,7 @@ export function BreakerFace({ breaker, load, isContinuation, onOpen, onToggle }:
 }
 
 const useStyles = createStylesHook((colors) => ({
-  face: { flex: 1 },
+  face: { flex: 1, borderRadius: TILE_RADIUS, backgroundColor: HARDWARE_COLORS.breakerEdge },
   leftFace: { flexDirection: 'row', paddingLeft: TILE_TEXT_PADDING - 1, paddingRight: 1 },
   rightFace: { flexDirection: 'row-reverse', paddingLeft: 1, paddingRight: TILE_TEXT_PADDING - 3, gap: 2 },
   outline: { position: 'absolute', inset: 0, borderWidth: 1.5, borderRadius: TILE_RADIUS, pointerEvents: 'none' },

@@ -6,11 +6,12 @@ import { getSide } from '@/services/panel/placement';
 import { AppText } from '../common/AppText';
 import { useTransitionStyle } from '../theme/MotionProvider';
 import { HARDWARE_COLORS, HARDWARE_SHADOWS } from '../theme/hardware';
-import { Material } from './Material';
+import { BeveledMaterial } from './Material';
 
 const WELL_WIDTH = 37;
 const WELL_PADDING = 2;
 const HANDLE_WIDTH = 22;
+const HANDLE_RADIUS = 4;
 const HANDLE_TRAVEL = WELL_WIDTH - 2 * WELL_PADDING - HANDLE_WIDTH;
 
 /** A handle that is on points toward the bus bar. It slides outward when it is switched off. */
@@ -34,7 +35,7 @@ export function BreakerHandle({ breaker }: { breaker: Breaker }): ReactElement {
         <Animated.View
           style={[styles.handle, transitionStyle, { transform: [{ translateX: isAtRight ? HANDLE_TRAVEL : 0 }] }]}
         >
-          <Material gradient="handle" shadow="handleBevel" borderRadius={4} />
+          <BeveledMaterial gradient="handle" borderRadius={HANDLE_RADIUS} />
           {hasGrips && <View style={styles.grip} />}
           <AppText allowFontScaling={false} style={[styles.rating, rating >= 100 && styles.longRating]}>
             {rating}
@@ -68,7 +69,14 @@ const styles = StyleSheet.create({
   stateMark: { position: 'absolute', width: HANDLE_TRAVEL, fontSize: 10, lineHeight: 12, fontWeight: '700' },
   leftMark: { left: WELL_PADDING },
   rightMark: { right: WELL_PADDING },
-  handle: { flex: 1, width: HANDLE_WIDTH, alignItems: 'center', justifyContent: 'space-around' },
+  handle: {
+    flex: 1,
+    width: HANDLE_WIDTH,
+    borderRadius: HANDLE_RADIUS,
+    backgroundColor: HARDWARE_COLORS.handleEdge,
+    alignItems: 'center',
+    justifyContent: 'space-around',
+  },
   grip: { width: 13, height: 9, borderTopWidth: 1.5, borderBottomWidth: 1.5, borderColor: HARDWARE_COLORS.handleGrip },
   rating: { fontSize: 12, lineHeight: 14, fontWeight: '700' },
   longRating: { fontSize: 10.5, letterSpacing: -0.4 },

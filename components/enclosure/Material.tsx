@@ -19,4 +19,12 @@ export function Material({ gradient, shadow, borderRadius }: MaterialProps): Rea
   );
 }
 
-const styles = StyleSheet.create({ layer: { position: 'absolute', inset: 0, pointerEvents: 'none' } });
+/** A cheaper material for the parts of a tile: the parent's background shows as its top edge, with no shadow layer. */
+export function BeveledMaterial({ gradient, borderRadius }: Omit<MaterialProps, 'shadow'>): ReactElement {
+  return <LinearGradient {...GRADIENTS[gradient]} style={[styles.layer, styles.belowEdge, { borderRadius }]} />;
+}
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, pointerEvents: 'none' },
+  belowEdge: { top: 1 },
+});

@@ -89,7 +89,7 @@ export function GroupedList<Row>({
       keyExtractor={getItemKey}
       renderItem={renderItem}
       initialNumToRender={Math.max(2, Math.ceil((height - reservedHeight) / MIN_ROW_HEIGHT))}
-      windowSize={5}
+      windowSize={3}
       maxToRenderPerBatch={5}
       renderScrollComponent={isKeyboardAware ? renderKeyboardScrollView : undefined}
       keyboardDismissMode="on-drag"

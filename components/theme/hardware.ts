@@ -24,6 +24,8 @@ export const GRADIENTS = {
 export const HARDWARE_COLORS = {
   recess: '#08090B',
   handleWell: '#050607',
+  breakerEdge: '#454A50',
+  handleEdge: '#9BA0A8',
   handleGrip: '#15181C',
   screwSlot: '#2A2F36',
   rivet: '#4A2610',
