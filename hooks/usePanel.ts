@@ -3,7 +3,6 @@ import { getRemainingPanelCount, type PanelSettings } from '@/services/panel/pan
 import type { Panel, PanelsById } from '@/services/panel/panelSchema';
 import { getPlacement, type Placement, type SlotLayout } from '@/services/panel/placement';
 import { useAppSelector } from './useAppStore';
-import { useDeferredWhileHidden } from './useDeferredWhileHidden';
 
 /** The part of a panel that no toggle changes. */
 export interface PanelOutline extends PanelSettings, SlotLayout<Placement & { id: string }> {
@@ -37,7 +36,7 @@ export function usePanelOutline(panelId: string): PanelOutline | undefined {
 }
 
 export function usePanelLoad(panelId: string): PanelLoad | undefined {
-  return useDeferredWhileHidden(usePanelSelector(panelId, calculatePanelLoad));
+  return usePanelSelector(panelId, calculatePanelLoad);
 }
 
 export function useRemainingPanelCount(): number {
