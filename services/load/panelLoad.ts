@@ -36,7 +36,9 @@ export function calculatePanelLoad(panel: Panel, panelsById: PanelsById): PanelL
   const leg1 = calculateLegReading(leg1Watts, panel.mainRating, isIncomplete);
   const leg2 = calculateLegReading(leg2Watts, panel.mainRating, isIncomplete);
   const suppliedPanels = listSuppliedPanels(panel, panelsById);
-  const higherLegStatuses = suppliedPanels.map((suppliedPanel) => getHigherLegStatus(suppliedPanel, panelsById));
+  const subpanelStatuses = suppliedPanels
+    .filter((suppliedPanel) => suppliedPanel !== panel)
+    .map((subpanel) => getHigherLegStatus(subpanel, panelsById));
   const circuitStatuses = suppliedPanels.flatMap(({ breakers }) =>
     breakers.map((breaker) => calculateCircuitLoad(breaker, panelsById).status),
   );
@@ -53,6 +55,6 @@ export function calculatePanelLoad(panel: Panel, panelsById: PanelsById): PanelL
     leg2Status: leg2.status,
     redCircuitCount: circuitStatuses.filter((status) => status === 'red').length,
     yellowCircuitCount: circuitStatuses.filter((status) => status === 'yellow').length,
-    worstStatus: getWorstStatus([...higherLegStatuses, ...circuitStatuses]),
+    worstStatus: getWorstStatus([leg1.status, leg2.status, ...subpanelStatuses, ...circuitStatuses]),
   };
 }

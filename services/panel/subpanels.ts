@@ -39,8 +39,9 @@ export function findTopLevelPanel(panel: Panel, panelsById: PanelsById): Panel {
 
 /** Returns whether every feeder between `ancestorId` and `panelId` is switched on. */
 export function isSuppliedFrom(panelId: string, ancestorId: string, panelsById: PanelsById): boolean {
-  const ancestor = panelsById[ancestorId];
-  return ancestor !== undefined && listSuppliedPanels(ancestor, panelsById).some((panel) => panel.id === panelId);
+  if (panelId === ancestorId) return true;
+  const feeder = findFeeder(panelId, panelsById);
+  return feeder !== undefined && feeder.breaker.switchOn && isSuppliedFrom(feeder.panel.id, ancestorId, panelsById);
 }
 
 /** Returns `panel`, then its readable subpanels at every depth. */
