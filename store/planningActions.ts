@@ -5,6 +5,7 @@ import type { UnmappedLoadPath } from '@/services/planning/homeReview';
 import { insertPlan, insertPlanIntoCopy } from '@/services/planning/planEdits';
 import {
   type EquipmentTarget,
+  moveUnmappedLoad,
   removeUnmappedLoad,
   saveEquipment,
   updateHomeAnswers,
@@ -16,6 +17,7 @@ export interface PlanningActions {
   updateHomeAnswers(panelId: string, patch: Partial<HomeAnswers>): boolean;
   saveEquipment(target: EquipmentTarget, equipment: Equipment): boolean;
   deleteUnmappedLoad(path: UnmappedLoadPath): boolean;
+  moveUnmappedLoad(source: UnmappedLoadPath, destination: BreakerPath): boolean;
   markBreakerSpare(path: BreakerPath): boolean;
   /** Returns the first planned breaker, or undefined if the edit is refused. */
   addPlan(panelId: string, addition: Addition, destination: 'panel' | 'copy'): BreakerPath | undefined;
@@ -26,6 +28,8 @@ export function createPlanningActions({ applyEdit, createId }: EditContext): Pla
     updateHomeAnswers: (panelId, patch) => applyEdit((panels) => updateHomeAnswers(panels, panelId, patch)),
     saveEquipment: (target, equipment) => applyEdit((panels) => saveEquipment(panels, target, equipment, createId)),
     deleteUnmappedLoad: (path) => applyEdit((panels) => removeUnmappedLoad(panels, path)),
+    moveUnmappedLoad: (source, destination) =>
+      applyEdit((panels) => moveUnmappedLoad(panels, source, destination, createId)),
     markBreakerSpare: (path) => applyEdit((panels) => markBreakerSpare(panels, path)),
 
     addPlan(panelId, addition, destination) {

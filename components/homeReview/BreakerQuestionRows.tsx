@@ -14,16 +14,13 @@ export function UnidentifiedBreakerRow({
   breaker: ReviewedBreaker;
 }): ReactElement {
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const { markBreakerSpare, saveEquipment, deleteUnmappedLoad } = useActions();
+  const { markBreakerSpare, moveUnmappedLoad } = useActions();
   const { openRoute } = useScreenNavigation();
   const { path, name, description } = breaker;
-  // Moving equipment that was added earlier onto the breaker keeps it from counting twice.
   const moveActions = review.answers.unmappedLoads.map((equipment, unmappedIndex): SheetAction => ({
     label: `It’s the ${equipment.name} that I added`,
     icon: 'link-variant',
-    onPress: () => {
-      if (saveEquipment(path, equipment)) deleteUnmappedLoad({ panelId: review.panelId, unmappedIndex });
-    },
+    onPress: () => moveUnmappedLoad({ panelId: review.panelId, unmappedIndex }, path),
   }));
   const actions: SheetAction[] = [
     ...moveActions,

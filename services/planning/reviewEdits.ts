@@ -1,6 +1,7 @@
 import { insertDevice } from '../panel/deviceEdits';
 import type { PanelsById } from '../panel/panelSchema';
 import { type BreakerPath, type DevicePath, patchDevice, patchPanel, requirePanel } from '../panel/records';
+import { RefusedEditError } from '../panel/refusedEditError';
 import type { CreateId } from '../services';
 import { createEquipmentDevice } from './equipmentDevice';
 import { getHomeAnswers, type UnmappedLoadPath } from './homeReview';
@@ -40,4 +41,16 @@ export function removeUnmappedLoad(panelsById: PanelsById, { panelId, unmappedIn
   return updateHomeAnswers(panelsById, panelId, {
     unmappedLoads: unmappedLoads.filter((_, index) => index !== unmappedIndex),
   });
+}
+
+/** Turns an unmapped load into a device on a breaker, so that it does not count twice. */
+export function moveUnmappedLoad(
+  panelsById: PanelsById,
+  source: UnmappedLoadPath,
+  destination: BreakerPath,
+  createId: CreateId,
+): PanelsById {
+  const equipment = getHomeAnswers(requirePanel(panelsById, source.panelId)).unmappedLoads[source.unmappedIndex];
+  if (!equipment) throw new RefusedEditError('That equipment no longer exists.');
+  return saveEquipment(removeUnmappedLoad(panelsById, source), destination, equipment, createId);
 }

@@ -75,6 +75,7 @@ export const STORE_COMMANDS = [
     getArguments: (targets, [targetName, equipment]) => [targets[targetName], equipment],
   },
   { action: 'deleteUnmappedLoad', getArguments: ({ unmappedLoadPath }) => [unmappedLoadPath] },
+  { action: 'moveUnmappedLoad', getArguments: ({ unmappedLoadPath, breakerPath }) => [unmappedLoadPath, breakerPath] },
   { action: 'markBreakerSpare', getArguments: ({ breakerPath }) => [breakerPath] },
   {
     action: 'addPlan',
