@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useActions } from '@/hooks/useAppStore';
 import { useBreaker, useCircuitLoad } from '@/hooks/useCircuit';
 import { getDisplayStatus, formatCircuitAmps } from '@/services/load/circuitLoad';
-import { formatLoadPct } from '@/services/load/loadStatus';
+import { formatLoadPct, hasLoadPct } from '@/services/load/loadStatus';
 import { formatLocation, getCircuitName } from '@/services/panel/breakerLabels';
 import type { BreakerPath } from '@/services/panel/records';
 import { AppText } from '../common/AppText';
@@ -26,7 +26,6 @@ export function CircuitCard({ path }: { path: BreakerPath }): ReactElement | nul
   const color = STATUS_APPEARANCE[status].text;
   // A four-digit figure needs the width.
   const hasRating = status !== 'off' && load.circuitAmps < 1000;
-  const hasPct = status !== 'off' && status !== 'unknown';
   return (
     <Card style={styles.card}>
       <View style={styles.heading}>
@@ -50,7 +49,7 @@ export function CircuitCard({ path }: { path: BreakerPath }): ReactElement | nul
         <AppText color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.grow}>
           {hasRating && `of ${breaker.rating} A`}
         </AppText>
-        {hasPct && (
+        {hasLoadPct(status) && (
           <AppText variant="title" color={color} isTabular maxFontSizeMultiplier={1.2}>
             {formatLoadPct(load.loadPct)}
           </AppText>

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useActions } from '@/hooks/useAppStore';
 import { useModalForm } from '@/hooks/useModalForm';
 import type { Panel } from '@/services/panel/panelSchema';
-import { COMMON_MAIN_RATINGS, OTHER_MAIN_RATINGS } from '@/services/panel/sizes';
+import { MAIN_RATINGS } from '@/services/panel/sizes';
 import { parseFloorArea } from '@/services/planning/floorArea';
 import { getHomeAnswers } from '@/services/planning/homeReview';
 import { Section } from '../common/Section';
@@ -11,8 +11,6 @@ import { FormScreen } from '../forms/FormScreen';
 import { Grid } from '../forms/Grid';
 import { Option } from '../forms/Option';
 import { TextField } from '../forms/TextField';
-
-const DISCONNECT_RATINGS = [...COMMON_MAIN_RATINGS, ...OTHER_MAIN_RATINGS].sort((first, second) => first - second);
 
 export function HomeDetailsForm({ panel }: { panel: Panel }): ReactElement {
   const { floorAreaSqFt, servesWholeHome, disconnectRating } = getHomeAnswers(panel);
@@ -71,7 +69,7 @@ export function HomeDetailsForm({ panel }: { panel: Panel }): ReactElement {
           hint="This panel has no main breaker. Find the number on the shutoff switch, usually outside by the meter. If the panel’s own rating is lower, that is the limit."
         >
           <Grid columnCount={4}>
-            {DISCONNECT_RATINGS.map((rating) => (
+            {MAIN_RATINGS.map((rating) => (
               <Option
                 key={rating}
                 title={`${rating} A`}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { type DisplayStatus, formatLoadPct, getStatusLabel } from '@/services/load/loadStatus';
+import { type DisplayStatus, formatLoadPct, getStatusLabel, hasLoadPct } from '@/services/load/loadStatus';
 import { Badge } from '../common/Badge';
 import { STATUS_APPEARANCE } from './statusAppearance';
 
@@ -9,6 +9,5 @@ export function StatusBadge({ status, label }: { status: DisplayStatus; label: s
 }
 
 export function LoadPctBadge({ status, loadPct }: { status: DisplayStatus; loadPct: number }): ReactElement {
-  const hasFigure = status !== 'off' && status !== 'unknown';
-  return <StatusBadge status={status} label={hasFigure ? formatLoadPct(loadPct) : getStatusLabel(status)} />;
+  return <StatusBadge status={status} label={hasLoadPct(status) ? formatLoadPct(loadPct) : getStatusLabel(status)} />;
 }

@@ -46,6 +46,10 @@ function roundLoadPct(loadPct: number): number {
   return roundedPct;
 }
 
+export function hasLoadPct(status: DisplayStatus): boolean {
+  return status !== 'off' && status !== 'unknown';
+}
+
 export function formatLoadPct(loadPct: number): string {
   return `${roundLoadPct(loadPct)}%`;
 }

@@ -8,13 +8,7 @@ import {
   MAX_SLOT_COUNT,
   MIN_SLOT_COUNT,
 } from './limits';
-import {
-  COMMON_BREAKER_RATINGS,
-  COMMON_MAIN_RATINGS,
-  OTHER_BREAKER_RATINGS,
-  OTHER_MAIN_RATINGS,
-  VOLTAGE_BY_POLES,
-} from './sizes';
+import { COMMON_BREAKER_RATINGS, MAIN_RATINGS, OTHER_BREAKER_RATINGS, VOLTAGE_BY_POLES } from './sizes';
 
 export const SCHEMA_VERSION = 1;
 
@@ -65,7 +59,7 @@ export const panelSchema = z.object({
   id: panelIdSchema,
   name: nameSchema,
   slotCount: z.int().min(MIN_SLOT_COUNT).max(MAX_SLOT_COUNT).multipleOf(2),
-  mainRating: z.literal([...COMMON_MAIN_RATINGS, ...OTHER_MAIN_RATINGS]),
+  mainRating: z.literal(MAIN_RATINGS),
   hasMainBreaker: z.boolean().default(true),
   serviceLoadInput: homeAnswersSchema.nullable().default(null),
   createdAt: timestampSchema,

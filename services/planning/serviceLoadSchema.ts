@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { MAX_DEVICE_WATTS, MAX_NAME_LENGTH } from '../panel/limits';
-import { COMMON_MAIN_RATINGS, OTHER_MAIN_RATINGS } from '../panel/sizes';
+import { MAIN_RATINGS } from '../panel/sizes';
 import { MAX_FLOOR_AREA_SQ_FT, MIN_FLOOR_AREA_SQ_FT } from './floorArea';
 
 /** `cooking`, `dryer`, `waterHeater` and `continuousAppliance` count as `appliance`. `baseLoad` adds nothing. */
@@ -33,10 +33,7 @@ export const homeAnswersSchema = z.object({
   floorAreaSqFt: z.int().min(MIN_FLOOR_AREA_SQ_FT).max(MAX_FLOOR_AREA_SQ_FT).nullable().default(null),
   servesWholeHome: z.boolean().nullable().default(null),
   /** The rating of the service disconnect, for a panel without a main breaker. */
-  disconnectRating: z
-    .literal([...COMMON_MAIN_RATINGS, ...OTHER_MAIN_RATINGS])
-    .nullable()
-    .default(null),
+  disconnectRating: z.literal(MAIN_RATINGS).nullable().default(null),
   /** The types answered "gas or none". For `other`, the answer is that nothing else is missing. */
   answeredTopics: z.array(reviewTopicSchema).default([]),
   /** Equipment that was added in the review and is on no breaker. */

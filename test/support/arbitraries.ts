@@ -1,10 +1,5 @@
 import * as fc from 'fast-check';
-import {
-  COMMON_BREAKER_RATINGS,
-  COMMON_MAIN_RATINGS,
-  OTHER_BREAKER_RATINGS,
-  OTHER_MAIN_RATINGS,
-} from '@/services/panel/sizes';
+import { COMMON_BREAKER_RATINGS, MAIN_RATINGS, OTHER_BREAKER_RATINGS } from '@/services/panel/sizes';
 import { createAddition } from '@/services/planning/addition';
 import { additionKindSchema, createAdditionDraft } from '@/services/planning/additionDraft';
 import { loadCategorySchema, reviewTopicSchema } from '@/services/planning/serviceLoadSchema';
@@ -34,7 +29,7 @@ export function createPlacementArbitrary(maxSlot) {
 export const panelSettingsArbitrary = fc.record({
   name: createTextArbitrary(parseName, 40),
   slotCount: fc.integer({ min: 2, max: 42 }).map((rowCount) => rowCount * 2),
-  mainRating: fc.constantFrom(...COMMON_MAIN_RATINGS, ...OTHER_MAIN_RATINGS),
+  mainRating: fc.constantFrom(...MAIN_RATINGS),
   hasMainBreaker: fc.boolean(),
 });
 
